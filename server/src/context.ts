@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import type { Database } from './db/connection';
+import type { EmailSender } from './gateways/emailSender';
+import type { SmsSender } from './gateways/smsSender';
+import type { Clock } from './time/clock';
+
+export interface ServerConfig {
+  authSecret: string;
+  trustProxy: string;
+}
+
+/** The dependencies that an entry point creates and every operation receives. */
+export interface ServerContext {
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  emailSender: EmailSender;
+  /** Null turns phone sign-in off. */
+  smsSender: SmsSender | null;
+  config: ServerConfig;
+}

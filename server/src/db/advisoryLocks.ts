@@ -1,0 +1,3 @@
+/** The keys of the PostgreSQL advisory locks. */
+export const MIGRATION_LOCK_KEY = 1;
+export const SCHEDULE_LOCK_KEY = 2;

@@ -1,0 +1,112 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { defineQuery, type Executor } from '../../db/connection';
+import { familyMembers, users } from '../../db/schema/accounts';
+import { appointments, browTryOns } from '../../db/schema/appointments';
+import { reviews } from '../../db/schema/rewards';
+import { services, staffMembers } from '../../db/schema/studio';
+import { requireRecord } from '../../http/ApiError';
+import { getFreeCancellationDeadline } from './rules';
+
+interface AppointmentQueryOptions {
+  /** The unique name of the prepared statement. */
+  name: string;
+  where: SQL | undefined;
+  orderBy?: (PgColumn | SQL)[];
+  limit?: number;
+}
+
+type AppointmentQuery = (
+  db: Executor,
+  placeholderValues: Record<string, unknown>,
+) => Promise<Appointment[]>;
+
+const personName = sql<string | null>`trim(coalesce(
+  ${familyMembers.firstName} || ' ' || ${familyMembers.lastName},
+  ${users.firstName} || ' ' || ${users.lastName}
+))`;
+
+/** Defines a prepared query that returns appointments as the API sends them. */
+export function defineAppointmentQuery({
+  name,
+  where,
+  orderBy = [],
+  limit,
+}: AppointmentQueryOptions): AppointmentQuery {
+  const selectAppointments = defineQuery(db => {
+    const query = db
+      .select({
+        appointment: appointments,
+        review: reviews,
+        browTryOn: browTryOns,
+        personName,
+        staffName: staffMembers.displayName,
+        preparation: services.preparation,
+        aftercare: services.aftercare,
+      })
+      .from(appointments)
+      .innerJoin(staffMembers, eq(staffMembers.id, appointments.staffId))
+      .innerJoin(services, eq(services.id, appointments.serviceId))
+      .leftJoin(users, eq(users.id, appointments.ownerId))
+      .leftJoin(
+        familyMembers,
+        eq(familyMembers.id, appointments.familyMemberId),
+      )
+      .leftJoin(reviews, eq(reviews.appointmentId, appointments.id))
+      .leftJoin(browTryOns, eq(browTryOns.id, appointments.browTryOnId))
+      .where(where)
+      .orderBy(...orderBy);
+    return (limit ? query.limit(limit) : query).prepare(name);
+  });
+
+  return async (db, placeholderValues) => {
+    const rows = await selectAppointments(db).execute(placeholderValues);
+    return rows.map(({ appointment, review, browTryOn, ...joinedFields }) => ({
+      ...appointment,
+      ...joinedFields,
+      start: appointment.startAt.toISOString(),
+      end: appointment.endAt.toISOString(),
+      holdExpiresAt: appointment.holdExpiresAt?.toISOString() ?? null,
+      freeCancellationUntil: getFreeCancellationDeadline(
+        appointment.startAt,
+      ).toISOString(),
+      cancelledAt: appointment.cancelledAt?.toISOString() ?? null,
+      createdAt: appointment.createdAt.toISOString(),
+      review: review && {
+        ...review,
+        createdAt: review.createdAt.toISOString(),
+        editableUntil: review.editableUntil.toISOString(),
+      },
+      browTryOn: browTryOn && {
+        ...browTryOn,
+        createdAt: browTryOn.createdAt.toISOString(),
+      },
+    }));
+  };
+}
+
+const queryAppointmentById = defineAppointmentQuery({
+  name: 'select_appointment',
+  where: eq(appointments.id, sql.placeholder('appointmentId')),
+});
+
+export async function getAppointment(
+  db: Executor,
+  appointmentId: string,
+): Promise<Appointment> {
+  const [appointment] = await queryAppointmentById(db, { appointmentId });
+  return requireRecord(appointment, 'visit');
+}
+
+export async function getOwnAppointment(
+  db: Executor,
+  ownerId: string,
+  appointmentId: string,
+): Promise<Appointment> {
+  const matches = await queryAppointmentById(db, { appointmentId });
+  return requireRecord(
+    matches.find(appointment => appointment.ownerId === ownerId),
+    'visit',
+  );
+}

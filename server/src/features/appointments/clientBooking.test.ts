@@ -1,0 +1,261 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  bookAppointment,
+  cancelAppointment,
+  countStatusCodes,
+  createHold,
+  createRescheduleHold,
+  getAppointment,
+  listAppointmentIds,
+  listSlotTimes,
+  postHold,
+  postReschedule,
+  rescheduleAppointment,
+} from '../../../test/booking';
+import {
+  createBookableStudio,
+  createClient,
+  createTimeOff,
+} from '../../../test/factories';
+import { parseStudioTime } from '../../../test/studioTime';
+import { context } from '../../../test/testServer';
+
+let client, service, staff;
+
+beforeEach(async () => {
+  ({ client, service, staff } = await createBookableStudio());
+});
+
+describe('confirm', () => {
+  let hold, confirmUrl;
+
+  beforeEach(async () => {
+    hold = await createHold(client, service, '2027-01-12 10:00');
+    confirmUrl = `/appointments/${hold.id}/confirm`;
+  });
+
+  test('books the hold with its notes', async () => {
+    const response = await client.post(confirmUrl, {
+      notes: ' Sensitive skin ',
+    });
+
+    expect(response.json()).toMatchObject({
+      status: 'booked',
+      notes: 'Sensitive skin',
+      holdExpiresAt: null,
+      freeCancellationUntil: parseStudioTime('2027-01-11 10:00'),
+    });
+  });
+
+  test('concurrent confirms give one appointment', async () => {
+    const responses = await Promise.all([
+      client.post(confirmUrl),
+      client.post(confirmUrl),
+    ]);
+
+    expect(countStatusCodes(responses)).toEqual({ 200: 2 });
+    expect(await listAppointmentIds(client, 'upcoming')).toEqual([hold.id]);
+  });
+
+  test('refuses an expired hold', async () => {
+    context.clock.advanceTime({ minutes: 5 });
+
+    expect((await client.post(confirmUrl)).statusCode).toBe(409);
+  });
+
+  test('refuses another account’s hold', async () => {
+    const otherClient = await createClient();
+
+    expect((await otherClient.post(confirmUrl)).statusCode).toBe(409);
+  });
+
+  test('refuses a hold that a new closure covers', async () => {
+    await createTimeOff('2027-01-12 00:00', '2027-01-13 00:00');
+
+    expect((await client.post(confirmUrl)).statusCode).toBe(409);
+  });
+
+  test('accepts a hold that has moved inside the two-hour notice', async () => {
+    const shortNoticeHold = await createHold(
+      client,
+      service,
+      '2027-01-04 10:00',
+    );
+    context.clock.advanceTime({ minutes: 4 });
+
+    expect(
+      (await client.post(`/appointments/${shortNoticeHold.id}/confirm`))
+        .statusCode,
+    ).toBe(200);
+  });
+
+  test('names the limit of notes that are too long', async () => {
+    const response = await client.post(confirmUrl, { notes: 'a'.repeat(301) });
+
+    expect(response.json()).toEqual({
+      code: 'invalid_input',
+      field: 'notes',
+      message: 'A note can have at most 300 characters',
+    });
+  });
+
+  test('keeps the name, duration and price that were held', async () => {
+    await staff.patch(`/staff/services/${service.id}`, {
+      name: 'Brow Design',
+      durationMin: 90,
+      priceCents: 7500,
+    });
+
+    const response = await client.post(confirmUrl);
+
+    expect(response.json()).toMatchObject({
+      serviceName: 'Brow Shaping',
+      durationMin: 60,
+      priceCents: 6000,
+    });
+  });
+});
+
+describe('reschedule', () => {
+  let appointment;
+
+  beforeEach(async () => {
+    const hold = await createHold(client, service, '2027-01-12 11:30');
+    appointment = (
+      await client.post(`/appointments/${hold.id}/confirm`, {
+        notes: 'Sensitive skin',
+      })
+    ).json();
+  });
+
+  test('moves an appointment to a time that overlaps its old one', async () => {
+    const replacement = await rescheduleAppointment(
+      client,
+      appointment,
+      '2027-01-12 11:45',
+    );
+
+    expect(replacement).toMatchObject({
+      status: 'booked',
+      start: parseStudioTime('2027-01-12 11:45'),
+      notes: 'Sensitive skin',
+    });
+  });
+
+  test('keeps originalAppointmentId through a chain of reschedules', async () => {
+    const second = await rescheduleAppointment(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+
+    const third = await rescheduleAppointment(
+      client,
+      second,
+      '2027-01-14 10:00',
+    );
+
+    expect(third.originalAppointmentId).toBe(appointment.id);
+  });
+
+  test('lists only the replacement', async () => {
+    const replacement = await rescheduleAppointment(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+
+    expect(await listAppointmentIds(client, 'upcoming')).toEqual([
+      replacement.id,
+    ]);
+    expect(await listAppointmentIds(client, 'past')).toEqual([]);
+  });
+
+  test('frees the old slot', async () => {
+    await rescheduleAppointment(client, appointment, '2027-01-13 10:00');
+
+    expect(await listSlotTimes(client, service, '2027-01-12')).toContain(
+      '11:30',
+    );
+  });
+
+  test('a retry returns the same replacement', async () => {
+    const replacement = await rescheduleAppointment(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+
+    const response = await postReschedule(client, appointment, replacement);
+
+    expect(response.json()).toEqual(replacement);
+  });
+
+  test('leaves the old appointment booked when the hold has expired', async () => {
+    const hold = await createRescheduleHold(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+    context.clock.advanceTime({ minutes: 6 });
+
+    const response = await postReschedule(client, appointment, hold);
+
+    expect(response.statusCode).toBe(409);
+    expect((await getAppointment(client, appointment)).status).toBe('booked');
+  });
+
+  test('confirm refuses a reschedule hold', async () => {
+    const hold = await createRescheduleHold(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+
+    const response = await client.post(`/appointments/${hold.id}/confirm`);
+
+    expect(response.json().code).toBe('hold_mismatch');
+  });
+
+  test('refuses a hold that was not made for this appointment', async () => {
+    const hold = await createHold(client, service, '2027-01-13 10:00');
+
+    const response = await postReschedule(client, appointment, hold);
+
+    expect(response.json().code).toBe('hold_mismatch');
+  });
+
+  test('refuses an appointment that was cancelled after the hold', async () => {
+    const hold = await createRescheduleHold(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+    await cancelAppointment(client, appointment);
+
+    const response = await postReschedule(client, appointment, hold);
+
+    expect(response.json().code).toBe('appointment_not_booked');
+  });
+
+  test('refuses an appointment that has started', async () => {
+    context.clock.setTime(appointment.start);
+
+    const response = await postHold(client, service, '2027-01-13 10:00', {
+      replacedAppointmentId: appointment.id,
+    });
+
+    expect(response.json().code).toBe('appointment_started');
+  });
+
+  test('responds with 404 to a hold that replaces another account’s appointment', async () => {
+    const response = await postHold(
+      await createClient(),
+      service,
+      '2027-01-12 11:45',
+      { replacedAppointmentId: appointment.id },
+    );
+
+    expect(response.statusCode).toBe(404);
+  });
+});

@@ -1,0 +1,107 @@
+import {
+  type Appointment,
+  HOLD_DURATION_MINUTES,
+  type HoldSlotRequest,
+} from '@featherline/contract/appointments';
+import { and, eq, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { defineQuery, type Executor } from '../../db/connection';
+import { appointments, browTryOns } from '../../db/schema/appointments';
+import { requireRecord } from '../../http/ApiError';
+import { addMilliseconds, MINUTE_MS } from '../../time/durations';
+import { getActiveService } from '../services/services';
+import { runScheduleTransaction } from '../slots/scheduleTransaction';
+import { getAppointment } from './appointmentDetails';
+import { insertAppointment } from './appointmentRows';
+import { loadBookingSubject } from './bookingSubject';
+import { assertClientCanChange, computeAppointmentTimes } from './rules';
+import { validateSlot } from './slotValidation';
+import { isHeld } from './statusConditions';
+
+const deleteAccountHold = defineQuery(db =>
+  db
+    .delete(appointments)
+    .where(and(isHeld, eq(appointments.ownerId, sql.placeholder('ownerId'))))
+    .prepare('delete_account_hold'),
+);
+
+async function assertOwnBrowTryOn(
+  db: Executor,
+  ownerId: string,
+  browTryOnId: string,
+): Promise<void> {
+  const [browTryOn] = await db
+    .select({ id: browTryOns.id })
+    .from(browTryOns)
+    .where(and(eq(browTryOns.id, browTryOnId), eq(browTryOns.userId, ownerId)));
+  requireRecord(browTryOn, 'brow preview');
+}
+
+/** Holds a slot in place of the account's previous hold. */
+export function holdSlot(
+  context: ServerContext,
+  ownerId: string,
+  request: HoldSlotRequest,
+): Promise<Appointment> {
+  return runScheduleTransaction(context, async (transaction, now) => {
+    const subject = await loadBookingSubject(
+      transaction,
+      { ...request, ownerId },
+      now,
+    );
+    if (subject.replacedAppointment) {
+      assertClientCanChange(subject.replacedAppointment, now);
+    }
+    if (request.browTryOnId) {
+      await assertOwnBrowTryOn(transaction, ownerId, request.browTryOnId);
+    }
+    const service = await getActiveService(transaction, request.serviceId);
+    const slot = {
+      ...computeAppointmentTimes(new Date(request.start), service.durationMin),
+      serviceId: service.id,
+      durationMin: service.durationMin,
+      createdAt: now,
+    };
+    const staffId = await validateSlot(transaction, subject, {
+      ...slot,
+      staffId: request.staffId,
+    });
+
+    await deleteAccountHold(transaction).execute({ ownerId });
+    const holdId = await insertAppointment(
+      transaction,
+      {
+        ...slot,
+        ownerId,
+        staffId,
+        familyMemberId: subject.familyMemberId,
+        serviceName: service.name,
+        priceCents: service.priceCents,
+        browTryOnId: request.browTryOnId,
+        status: 'held',
+        holdExpiresAt: addMilliseconds(now, HOLD_DURATION_MINUTES * MINUTE_MS),
+      },
+      subject.replacedAppointment,
+    );
+    return getAppointment(transaction, holdId);
+  });
+}
+
+/** Does nothing unless the appointment is this account's hold. */
+export function releaseHold(
+  context: ServerContext,
+  ownerId: string,
+  holdId: string,
+): Promise<void> {
+  return runScheduleTransaction(context, async transaction => {
+    await transaction
+      .delete(appointments)
+      .where(
+        and(
+          isHeld,
+          eq(appointments.id, holdId),
+          eq(appointments.ownerId, ownerId),
+        ),
+      );
+  });
+}

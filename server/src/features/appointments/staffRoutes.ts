@@ -1,0 +1,48 @@
+import {
+  appointmentSchema,
+  staffBookingSchema,
+  staffRescheduleSchema,
+} from '@featherline/contract/appointments';
+import type { ServerContext } from '../../context';
+import type { Server } from '../../http/server';
+import { getAppointment } from './appointmentDetails';
+import { cancelAsStaff } from './cancellation';
+import { appointmentRouteSchema } from './routes';
+import { bookAsStaff, rescheduleAsStaff } from './staffBooking';
+
+export function registerStaffAppointmentRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
+  server.get(
+    '/staff/appointments/:id',
+    { schema: appointmentRouteSchema },
+    request => getAppointment(context.db, request.params.id),
+  );
+
+  server.post(
+    '/staff/appointments',
+    {
+      schema: {
+        body: staffBookingSchema,
+        response: { 201: appointmentSchema },
+      },
+    },
+    async (request, reply) => {
+      const appointment = await bookAsStaff(context, request.body);
+      return reply.code(201).send(appointment);
+    },
+  );
+
+  server.post(
+    '/staff/appointments/:id/reschedule',
+    { schema: { ...appointmentRouteSchema, body: staffRescheduleSchema } },
+    request => rescheduleAsStaff(context, request.params.id, request.body),
+  );
+
+  server.post(
+    '/staff/appointments/:id/cancel',
+    { schema: appointmentRouteSchema },
+    request => cancelAsStaff(context, request.params.id),
+  );
+}

@@ -1,0 +1,14 @@
+import { ApiError } from '../../http/ApiError';
+import { getLocalDate } from '../../time/localTime';
+
+export function assertBirthdayNotInFuture(
+  birthday: string | null | undefined,
+  now: Date,
+  timeZone: string,
+): void {
+  if (birthday && birthday > getLocalDate(now.getTime(), timeZone)) {
+    throw new ApiError('invalid_input', 'A birthday can’t be in the future', {
+      field: 'birthday',
+    });
+  }
+}

@@ -1,0 +1,180 @@
+import { BOOKING_WINDOW_DAYS } from '@featherline/contract/slots';
+import type { Shift } from '@featherline/contract/staffMembers';
+import { HOUR_MS, MINUTE_MS } from '../../time/durations';
+import {
+  addDays,
+  getInstant,
+  getLocalDate,
+  getWeekday,
+} from '../../time/localTime';
+
+// Every current UTC offset is a multiple of 15 minutes, so the epoch grid is the local grid.
+const GRID_MS = 15 * MINUTE_MS;
+export const BUFFER_MS = 10 * MINUTE_MS;
+const MINIMUM_NOTICE_MS = 2 * HOUR_MS;
+
+/** A half-open range of epoch milliseconds. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export interface WorkingHours {
+  weeklyHours: Shift[];
+  daysOff: string[];
+}
+
+export interface StaffSchedule extends WorkingHours {
+  staffId: string;
+  /** The staff member's time off and the studio's closures. */
+  timeOff: Interval[];
+  /** Held and booked appointments, each with its buffer. */
+  busyIntervals: Interval[];
+}
+
+export interface AvailabilityInput {
+  timeZone: string;
+  now: number;
+  durationMin: number;
+  staffSchedules: StaffSchedule[];
+  /** The other appointments of the person whom the slot is for. */
+  personIntervals: Interval[];
+}
+
+export interface DayAvailability {
+  date: string;
+  startTimes: number[];
+}
+
+export function overlapsAny(
+  intervals: Interval[],
+  start: number,
+  end: number,
+): boolean {
+  return intervals.some(
+    interval => interval.start < end && start < interval.end,
+  );
+}
+
+function filterOverlapping(
+  intervals: Interval[],
+  start: number,
+  end: number,
+): Interval[] {
+  return intervals.filter(
+    interval => interval.start < end && start < interval.end,
+  );
+}
+
+export function getShiftIntervals(
+  { weeklyHours, daysOff }: WorkingHours,
+  date: string,
+  timeZone: string,
+): Interval[] {
+  if (daysOff.includes(date)) {
+    return [];
+  }
+  const weekday = getWeekday(date);
+  return weeklyHours
+    .filter(shift => shift.day === weekday)
+    .map(shift => ({
+      start: getInstant(date, shift.start, timeZone),
+      end: getInstant(date, shift.end, timeZone),
+    }));
+}
+
+/** Decides which starts are free for one staff member on one date, for listing and for writing. */
+function listFreeStarts(
+  input: AvailabilityInput,
+  schedule: StaffSchedule,
+  date: string,
+): number[] {
+  const durationMs = input.durationMin * MINUTE_MS;
+  const freeStarts: number[] = [];
+
+  for (const shift of getShiftIntervals(schedule, date, input.timeZone)) {
+    const busyIntervals = filterOverlapping(
+      schedule.busyIntervals,
+      shift.start,
+      shift.end + BUFFER_MS,
+    );
+    const unavailableIntervals = filterOverlapping(
+      [...schedule.timeOff, ...input.personIntervals],
+      shift.start,
+      shift.end,
+    );
+    const earliestStart = Math.max(shift.start, input.now + MINIMUM_NOTICE_MS);
+
+    for (
+      let start = Math.ceil(earliestStart / GRID_MS) * GRID_MS;
+      start + durationMs <= shift.end;
+      start += GRID_MS
+    ) {
+      const end = start + durationMs;
+      if (
+        !overlapsAny(busyIntervals, start, end + BUFFER_MS) &&
+        !overlapsAny(unavailableIntervals, start, end)
+      ) {
+        freeStarts.push(start);
+      }
+    }
+  }
+  return freeStarts;
+}
+
+export function listBookableDates(now: number, timeZone: string): string[] {
+  const today = getLocalDate(now, timeZone);
+  return Array.from({ length: BOOKING_WINDOW_DAYS }, (_, dayIndex) =>
+    addDays(today, dayIndex),
+  );
+}
+
+/** Lists, for each date of the booking window, the starts at which at least one staff member is free. */
+export function computeAvailability(
+  input: AvailabilityInput,
+): DayAvailability[] {
+  return listBookableDates(input.now, input.timeZone).map(date => {
+    const freeStarts = input.staffSchedules.flatMap(schedule =>
+      listFreeStarts(input, schedule, date),
+    );
+    return {
+      date,
+      startTimes: [...new Set(freeStarts)].sort(
+        (first, second) => first - second,
+      ),
+    };
+  });
+}
+
+function sumBookedTime(
+  schedule: StaffSchedule,
+  date: string,
+  timeZone: string,
+): number {
+  return schedule.busyIntervals
+    .filter(interval => getLocalDate(interval.start, timeZone) === date)
+    .reduce(
+      (total, interval) => total + interval.end - BUFFER_MS - interval.start,
+      0,
+    );
+}
+
+/** Returns the staff member who is free at `start` and has the least booked time on that date. */
+export function findFreeStaffId(
+  input: AvailabilityInput,
+  start: number,
+): string | undefined {
+  const { timeZone } = input;
+  const date = getLocalDate(start, timeZone);
+  if (!listBookableDates(input.now, timeZone).includes(date)) {
+    return undefined;
+  }
+  const [leastBooked] = input.staffSchedules
+    .filter(schedule => listFreeStarts(input, schedule, date).includes(start))
+    .sort(
+      (first, second) =>
+        sumBookedTime(first, date, timeZone) -
+        sumBookedTime(second, date, timeZone),
+    );
+  return leastBooked?.staffId;
+}

@@ -1,0 +1,58 @@
+import closeWithGrace from 'close-with-grace';
+import type { ServerContext } from './context';
+import { connectDatabase } from './db/connection';
+import { environmentSchema } from './environment';
+import { createSmtpEmailSender } from './gateways/emailSender';
+import { createWebhookSmsSender } from './gateways/smsSender';
+import { createServer } from './http/createServer';
+import { createLogger } from './logger';
+import { migrateDatabase } from './migrate';
+import { parseSettings, runEntryPoint, StartupError } from './startup';
+import { systemClock } from './time/clock';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+await runEntryPoint(async () => {
+  const environment = parseSettings(environmentSchema, process.env);
+  const logger = createLogger('info');
+  const db = connectDatabase(environment.DATABASE_URL, logger);
+  await migrateDatabase(db);
+
+  const context: ServerContext = {
+    db,
+    logger,
+    clock: systemClock,
+    emailSender: createSmtpEmailSender(
+      environment.SMTP_URL,
+      environment.MAIL_FROM,
+    ),
+    smsSender: environment.SMS_WEBHOOK_URL
+      ? createWebhookSmsSender(
+          environment.SMS_WEBHOOK_URL,
+          environment.SMS_WEBHOOK_TOKEN,
+        )
+      : null,
+    config: {
+      authSecret: environment.AUTH_SECRET,
+      trustProxy: environment.TRUST_PROXY,
+    },
+  };
+  const server = createServer(context);
+  await server.ready();
+  await server
+    .listen({ host: environment.HOST, port: environment.PORT })
+    .catch((error: Error) => {
+      throw new StartupError(
+        `Cannot listen on HOST and PORT: ${error.message}`,
+      );
+    });
+
+  closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger },
+    async ({ signal, err }) => {
+      logger.info({ signal, err }, 'Shutting down');
+      await server.close();
+      await db.$client.end();
+    },
+  );
+});
