@@ -1,11 +1,14 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const repositoryRoot = path.resolve(__dirname, '..');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [repositoryRoot],
+  resolver: {
+    nodeModulesPaths: [
+      path.join(__dirname, 'node_modules'),
+      path.join(repositoryRoot, 'node_modules'),
+    ],
+  },
+});

@@ -1,0 +1,30 @@
+import moment from 'moment-timezone';
+
+// A date is `YYYY-MM-DD` and belongs to no time zone.
+
+export const DATE_FORMAT = 'YYYY-MM-DD';
+
+const formatsByStyle = {
+  weekday: 'ddd',
+  dayOfMonth: 'D',
+  month: 'MMM',
+  monthAndYear: 'MMMM YYYY',
+  monthAndDay: 'MMM D',
+  short: 'ddd, MMM D',
+  long: 'dddd, MMMM D',
+  withYear: 'MMM D, YYYY',
+  full: 'dddd, MMMM D, YYYY',
+};
+
+export type DateStyle = keyof typeof formatsByStyle;
+
+export function formatDate(date: string, style: DateStyle): string {
+  return moment.utc(date, DATE_FORMAT).format(formatsByStyle[style]);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return moment
+    .utc(date, DATE_FORMAT)
+    .add(dayCount, 'days')
+    .format(DATE_FORMAT);
+}

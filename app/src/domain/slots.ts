@@ -1,0 +1,40 @@
+import type { SlotDay } from '@featherline/contract/slots';
+import { getStudioHour, type Instant } from './studioTime';
+
+const DAY_PERIODS = ['Morning', 'Afternoon', 'Evening'] as const;
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 17;
+
+export type DayPeriod = (typeof DAY_PERIODS)[number];
+
+export function getDayPeriod(instant: Instant, timeZone: string): DayPeriod {
+  const hour = getStudioHour(instant, timeZone);
+  if (hour < AFTERNOON_START_HOUR) {
+    return 'Morning';
+  }
+  return hour < EVENING_START_HOUR ? 'Afternoon' : 'Evening';
+}
+
+export function groupByDayPeriod(
+  startTimes: string[],
+  timeZone: string,
+): { period: DayPeriod; startTimes: string[] }[] {
+  return DAY_PERIODS.map(period => ({
+    period,
+    startTimes: startTimes.filter(
+      start => getDayPeriod(start, timeZone) === period,
+    ),
+  })).filter(group => group.startTimes.length > 0);
+}
+
+/** Returns the day of `preferredDate`, or else the first day with a free slot, or else the first day. */
+export function selectSlotDay(
+  days: SlotDay[],
+  preferredDate?: string,
+): SlotDay | undefined {
+  return (
+    days.find(day => day.date === preferredDate) ??
+    days.find(day => day.startTimes.length > 0) ??
+    days[0]
+  );
+}

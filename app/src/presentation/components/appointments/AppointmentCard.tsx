@@ -1,0 +1,59 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {
+  getPersonName,
+  isFamilyAppointment,
+} from '../../../domain/appointments';
+import {
+  formatStudioDate,
+  formatTime,
+  getStudioDate,
+} from '../../../domain/studioTime';
+import { useStudio } from '../../hooks/useStudio';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { DateTile } from '../common/DateTile';
+import { Column, Row } from '../common/Flex';
+import { Icon } from '../common/Icon';
+import { Caption, Text } from '../common/Text';
+import { StatusBadge } from './StatusBadge';
+
+interface AppointmentCardProps {
+  appointment: Appointment;
+  /** Defaults to true for a family member's appointment. */
+  showPerson?: boolean;
+  onPress?: () => void;
+}
+
+export function AppointmentCard({
+  appointment,
+  showPerson = isFamilyAppointment(appointment),
+  onPress,
+}: AppointmentCardProps): React.JSX.Element {
+  const { timeZone } = useStudio();
+  const { start } = appointment;
+
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <DateTile date={getStudioDate(start, timeZone)} />
+        <Column fill gap="xs">
+          <Text variant="bodyBold">{appointment.serviceName}</Text>
+          <Caption>
+            {formatStudioDate(start, timeZone, 'weekday')}{' '}
+            {formatTime(start, timeZone)} with {appointment.staffName}
+          </Caption>
+          <Row wrap gap="xs">
+            <StatusBadge appointment={appointment} />
+            {showPerson && (
+              <Badge label={`For ${getPersonName(appointment)}`} />
+            )}
+          </Row>
+        </Column>
+        {onPress && (
+          <Icon icon={ChevronRight} color="secondaryText" size={18} />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import Check from 'lucide-react-native/icons/check';
+import { createStyles } from '../../theme/createStyles';
+import { radius, spacing } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  role,
+  isSelected,
+  onPress,
+}: ChipProps): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {isSelected && <Icon icon={Check} size={16} />}
+      <Text variant="captionBold" color={isSelected ? 'primary' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+  },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

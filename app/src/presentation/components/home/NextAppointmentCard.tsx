@@ -1,0 +1,62 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import { StyleSheet } from 'react-native';
+import {
+  getPersonName,
+  isFamilyAppointment,
+} from '../../../domain/appointments';
+import {
+  formatRelativeDate,
+  formatTime,
+  getStudioDate,
+} from '../../../domain/studioTime';
+import { useToday } from '../../hooks/useServerTime';
+import { useStudio } from '../../hooks/useStudio';
+import { spacing } from '../../theme/metrics';
+import { BrandMark } from '../common/BrandMark';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/Flex';
+import { Text } from '../common/Text';
+
+export function NextAppointmentCard({
+  appointment,
+}: {
+  appointment: Appointment;
+}): React.JSX.Element {
+  const { timeZone } = useStudio();
+  const today = useToday();
+
+  return (
+    <Card backgroundColor="primary" style={styles.card}>
+      <Row justify="space-between">
+        <Text variant="captionBold" color="onPrimary" role="heading">
+          Your next visit
+        </Text>
+        <BrandMark width={56} color="onPrimary" />
+      </Row>
+      <Column gap="none">
+        <Text variant="figure" color="onPrimary">
+          {formatRelativeDate(
+            getStudioDate(appointment.start, timeZone),
+            today,
+          )}
+        </Text>
+        <Text variant="smallTitle" color="onPrimary">
+          {formatTime(appointment.start, timeZone)}
+        </Text>
+      </Column>
+      <Column gap="none">
+        <Text variant="bodyBold" color="onPrimary">
+          {appointment.serviceName}
+        </Text>
+        <Text color="onPrimary">
+          With {appointment.staffName}, for{' '}
+          {isFamilyAppointment(appointment)
+            ? getPersonName(appointment)
+            : 'you'}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.screen } });

@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOffline: false },
+  reducers: {
+    reachabilityMeasured(
+      state,
+      { payload: isReachable }: PayloadAction<boolean>,
+    ) {
+      state.isOffline = !isReachable;
+    },
+  },
+});
+
+export const { reachabilityMeasured } = connectionSlice.actions;

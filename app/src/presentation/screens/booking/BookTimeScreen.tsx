@@ -1,0 +1,90 @@
+import { formatServiceTerms } from '../../../domain/services';
+import { getStudioDate } from '../../../domain/studioTime';
+import { BookingStep } from '../../components/booking/BookingStep';
+import {
+  SLOT_PICKER_SKELETON_HEIGHTS,
+  SlotPicker,
+} from '../../components/booking/SlotPicker';
+import { StaffPicker } from '../../components/booking/StaffPicker';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { showErrorToast } from '../../components/common/ToastHost';
+import { useBookingDraft, useHoldSlot } from '../../hooks/useBooking';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useService } from '../../hooks/useServices';
+import { useServiceStaff, useSlots } from '../../hooks/useSlots';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function BookTimeScreen({
+  navigation,
+  route,
+}: StackScreenProps<'BookTime'>): React.JSX.Element {
+  const { serviceId } = route.params;
+  const [draft, updateDraft] = useBookingDraft();
+  const { personId, replacedAppointmentId, browTryOnId } = draft;
+  const service = useService(serviceId);
+  const { data: staffProfiles } = useServiceStaff(serviceId);
+  // The artist of an earlier visit may have left or stopped offering the service.
+  const isStaffUnavailable = staffProfiles?.every(
+    profile => profile.id !== draft.staffId,
+  );
+  const staffId = isStaffUnavailable ? undefined : draft.staffId;
+  const slotsQuery = useSlots({
+    serviceId,
+    staffId,
+    personId,
+    replacedAppointmentId,
+  });
+  const holdSlot = useHoldSlot();
+  const isOffline = useIsOffline();
+
+  function selectStart(start: string, timeZone: string): void {
+    updateDraft({ date: getStudioDate(start, timeZone) });
+    holdSlot.mutate(
+      {
+        serviceId,
+        start,
+        staffId,
+        personId,
+        replacedAppointmentId,
+        browTryOnId,
+      },
+      {
+        onSuccess: hold => navigation.navigate('BookConfirm', { hold }),
+        onError: showErrorToast,
+      },
+    );
+  }
+
+  return (
+    <BookingStep
+      stepNumber={3}
+      title={replacedAppointmentId ? 'Pick a new time' : 'Pick a time'}
+      subtitle={service && `${service.name} · ${formatServiceTerms(service)}`}
+      isRefreshable
+    >
+      <StaffPicker
+        anyLabel="Any"
+        staffProfiles={staffProfiles ?? []}
+        staffId={staffId}
+        onSelect={selectedId => updateDraft({ staffId: selectedId })}
+      />
+      <QueryBoundary
+        query={slotsQuery}
+        skeletonHeights={SLOT_PICKER_SKELETON_HEIGHTS}
+      >
+        {slots => (
+          <SlotPicker
+            slots={slots}
+            date={draft.date}
+            selectedStart={
+              holdSlot.isPending ? holdSlot.variables.start : undefined
+            }
+            disabled={holdSlot.isPending || isOffline}
+            onSelectDate={date => updateDraft({ date })}
+            onSelectStart={start => selectStart(start, slots.timeZone)}
+          />
+        )}
+      </QueryBoundary>
+    </BookingStep>
+  );
+}

@@ -1,0 +1,39 @@
+import { NoAppointmentsState } from '../../components/appointments/NoAppointmentsState';
+import { Card } from '../../components/common/Card';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { HomeShortcuts } from '../../components/home/HomeShortcuts';
+import { NextAppointmentCard } from '../../components/home/NextAppointmentCard';
+import { Screen } from '../../components/layout/Screen';
+import { useCurrentUser } from '../../hooks/useAccount';
+import { useAppointments } from '../../hooks/useAppointments';
+import { useStudio } from '../../hooks/useStudio';
+
+export function HomeScreen(): React.JSX.Element {
+  const user = useCurrentUser();
+  const studio = useStudio();
+  const upcomingQuery = useAppointments('upcoming');
+
+  return (
+    <Screen
+      title={`Hello, ${user.firstName}`}
+      subtitle={studio.name}
+      isRefreshable
+    >
+      <QueryBoundary query={upcomingQuery} skeletonHeights={[260]}>
+        {([nextAppointment]) =>
+          nextAppointment ? (
+            <NextAppointmentCard appointment={nextAppointment} />
+          ) : (
+            <Card>
+              <NoAppointmentsState
+                title="No visits yet"
+                message="Choose a service and a time that suits you."
+              />
+            </Card>
+          )
+        }
+      </QueryBoundary>
+      <HomeShortcuts />
+    </Screen>
+  );
+}
