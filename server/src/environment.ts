@@ -16,14 +16,15 @@ const proxyAddressSchema = z.union([
   z.cidrv6(),
 ]);
 
+export const portSchema = z.coerce
+  .number('expected an integer from 0 to 65535')
+  .int()
+  .min(0)
+  .max(65535);
+
 export const listenEnvironmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number('expected an integer from 0 to 65535')
-    .int()
-    .min(0)
-    .max(65535)
-    .default(3000),
+  PORT: portSchema.default(3000),
   TRUST_PROXY: z
     .string()
     .refine(

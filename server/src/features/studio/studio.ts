@@ -57,12 +57,10 @@ export async function updateStudio(
 ): Promise<Studio> {
   const { db, clock } = context;
   const { country } = await getStudioSettings(db);
-  await db
-    .update(studios)
-    .set({
-      ...changes,
-      phone: changes.phone && parsePhoneNumber(changes.phone, country),
-      updatedAt: clock.getTime(),
-    });
+  await db.update(studios).set({
+    ...changes,
+    phone: changes.phone && parsePhoneNumber(changes.phone, country),
+    updatedAt: clock.getTime(),
+  });
   return getStudio(context);
 }
