@@ -1,0 +1,6 @@
+export class FakeApiError extends Error {
+  constructor(code, message, details) {
+    super(message);
+    this.body = { code, message, ...details };
+  }
+}
