@@ -19,7 +19,7 @@ export async function seedRegularClient(
   artists: SeededArtist[],
   now: Date,
 ): Promise<DemoAppointment[]> {
-  const today = getLocalDate(now.getTime(), DEMO_TIME_ZONE);
+  const today = getLocalDate(now, DEMO_TIME_ZONE);
   const createdAt = addMilliseconds(now, -200 * DAY_MS);
   const client = getOnlyRow(
     await transaction

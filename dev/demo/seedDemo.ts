@@ -54,7 +54,7 @@ export async function seedDemo(db: Database, now: Date): Promise<void> {
       now,
     );
 
-    const today = getLocalDate(now.getTime(), DEMO_TIME_ZONE);
+    const today = getLocalDate(now, DEMO_TIME_ZONE);
     const otherAppointments = artists.flatMap((artist, artistIndex) => {
       // Each client sees one artist, so nobody has two appointments at once.
       const artistClientIds = clientIds.filter(

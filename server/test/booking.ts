@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { formatStudioTime, parseStudioTime } from './studioTime';
+import { getStudioTimeOfDay, parseStudioTime } from './studioTime';
 
 /** Returns the JSON of a response that must have succeeded. */
 export function readSuccessBody(response) {
@@ -63,7 +63,7 @@ export async function listSlotTimes(client, service, date, query) {
   const { days } = readSuccessBody(
     await client.get('/slots', { serviceId: service.id, ...query }),
   );
-  return days.find(day => day.date === date).startTimes.map(formatStudioTime);
+  return days.find(day => day.date === date).startTimes.map(getStudioTimeOfDay);
 }
 
 export function countStatusCodes(responses) {

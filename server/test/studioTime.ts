@@ -7,6 +7,6 @@ export function parseStudioTime(localTime) {
   return moment.tz(localTime, STUDIO_TIME_ZONE).toISOString();
 }
 
-export function formatStudioTime(instant) {
+export function getStudioTimeOfDay(instant) {
   return moment.tz(instant, STUDIO_TIME_ZONE).format('HH:mm');
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { getServerTime } from '../../data/serverClock';
-import { getStudioDate } from '../../domain/studioTime';
+import { getLocalDate } from '../../domain/studioTime';
 import { useStudio } from './useStudio';
 
 const DEFAULT_UPDATE_INTERVAL_MS = 15_000;
@@ -24,7 +24,7 @@ export function useServerTime(
 
 /** Returns today's date in the studio's zone. */
 export function useToday(): string {
-  return getStudioDate(useServerTime(), useStudio().timeZone);
+  return getLocalDate(useServerTime(), useStudio().timeZone);
 }
 
 /** Counts down to `deadline`, in epoch milliseconds of the server's clock. */

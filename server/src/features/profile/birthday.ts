@@ -6,7 +6,7 @@ export function assertBirthdayNotInFuture(
   now: Date,
   timeZone: string,
 ): void {
-  if (birthday && birthday > getLocalDate(now.getTime(), timeZone)) {
+  if (birthday && birthday > getLocalDate(now, timeZone)) {
     throw new ApiError('invalid_input', 'A birthday can’t be in the future', {
       field: 'birthday',
     });

@@ -6,8 +6,8 @@ import {
 } from '../../../domain/appointments';
 import {
   formatStudioDate,
-  formatTime,
-  getStudioDate,
+  formatZonedTime,
+  getLocalDate,
 } from '../../../domain/studioTime';
 import { useStudio } from '../../hooks/useStudio';
 import { Badge } from '../common/Badge';
@@ -36,12 +36,12 @@ export function AppointmentCard({
   return (
     <Card onPress={onPress}>
       <Row>
-        <DateTile date={getStudioDate(start, timeZone)} />
+        <DateTile date={getLocalDate(start, timeZone)} />
         <Column fill gap="xs">
           <Text variant="bodyBold">{appointment.serviceName}</Text>
           <Caption>
             {formatStudioDate(start, timeZone, 'weekday')}{' '}
-            {formatTime(start, timeZone)} with {appointment.staffName}
+            {formatZonedTime(start, timeZone)} with {appointment.staffName}
           </Caption>
           <Row wrap gap="xs">
             <StatusBadge appointment={appointment} />

@@ -4,7 +4,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { getPersonName } from '../../../domain/appointments';
 import { formatDuration, formatPrice } from '../../../domain/formatting';
-import { formatStudioDate, formatTimeRange } from '../../../domain/studioTime';
+import {
+  formatStudioDate,
+  formatZonedTimeRange,
+} from '../../../domain/studioTime';
 import { useStudio } from '../../hooks/useStudio';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -29,7 +32,11 @@ export function AppointmentSummary({
       <ListRow
         icon={CalendarDays}
         title={formatStudioDate(appointment.start, timeZone, 'full')}
-        subtitle={formatTimeRange(appointment.start, appointment.end, timeZone)}
+        subtitle={formatZonedTimeRange(
+          appointment.start,
+          appointment.end,
+          timeZone,
+        )}
       />
       <ListRow
         icon={UserRound}

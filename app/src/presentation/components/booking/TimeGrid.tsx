@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { groupByDayPeriod } from '../../../domain/slots';
 import {
-  formatTimeWithoutZone,
+  formatStudioTime,
   getForeignZoneAbbreviation,
 } from '../../../domain/studioTime';
 import { useStudio } from '../../hooks/useStudio';
@@ -65,7 +65,7 @@ export function TimeGrid({
                   variant="captionBold"
                   color={start === selectedStart ? 'onPrimary' : 'text'}
                 >
-                  {formatTimeWithoutZone(start, timeZone)}
+                  {formatStudioTime(start, timeZone)}
                 </Text>
               </Touchable>
             ))}

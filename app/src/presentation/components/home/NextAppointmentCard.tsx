@@ -6,8 +6,8 @@ import {
 } from '../../../domain/appointments';
 import {
   formatRelativeDate,
-  formatTime,
-  getStudioDate,
+  formatZonedTime,
+  getLocalDate,
 } from '../../../domain/studioTime';
 import { useToday } from '../../hooks/useServerTime';
 import { useStudio } from '../../hooks/useStudio';
@@ -35,13 +35,10 @@ export function NextAppointmentCard({
       </Row>
       <Column gap="none">
         <Text variant="figure" color="onPrimary">
-          {formatRelativeDate(
-            getStudioDate(appointment.start, timeZone),
-            today,
-          )}
+          {formatRelativeDate(getLocalDate(appointment.start, timeZone), today)}
         </Text>
         <Text variant="smallTitle" color="onPrimary">
-          {formatTime(appointment.start, timeZone)}
+          {formatZonedTime(appointment.start, timeZone)}
         </Text>
       </Column>
       <Column gap="none">

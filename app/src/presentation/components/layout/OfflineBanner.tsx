@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { formatDateTime } from '../../../domain/studioTime';
+import { formatZonedDateTime } from '../../../domain/studioTime';
 import { useLastUpdateTime } from '../../hooks/useConnection';
 import { useStudio } from '../../hooks/useStudio';
 import { createStyles } from '../../theme/createStyles';
@@ -20,7 +20,7 @@ export function OfflineBanner(): React.JSX.Element {
           Offline. Changes need a connection.
         </Text>
         <Caption color="warning">
-          Last updated {formatDateTime(lastUpdateTime, timeZone)}
+          Last updated {formatZonedDateTime(lastUpdateTime, timeZone)}
         </Caption>
       </Column>
     </Row>

@@ -1,5 +1,5 @@
 import { formatServiceTerms } from '../../../domain/services';
-import { getStudioDate } from '../../../domain/studioTime';
+import { getLocalDate } from '../../../domain/studioTime';
 import { BookingStep } from '../../components/booking/BookingStep';
 import {
   SLOT_PICKER_SKELETON_HEIGHTS,
@@ -38,7 +38,7 @@ export function BookTimeScreen({
   const isOffline = useIsOffline();
 
   function selectStart(start: string, timeZone: string): void {
-    updateDraft({ date: getStudioDate(start, timeZone) });
+    updateDraft({ date: getLocalDate(start, timeZone) });
     holdSlot.mutate(
       {
         serviceId,

@@ -1,8 +1,11 @@
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from './durations';
 
-// Dates are `YYYY-MM-DD`, times of day are `HH:mm`, and instants are epoch milliseconds.
+// Dates are `YYYY-MM-DD` and times of day are `HH:mm`.
 // These functions read the zone's offsets directly: a moment object costs ten times as much.
+
+/** An ISO 8601 string, epoch milliseconds or a Date. */
+export type Instant = string | number | Date;
 
 function getZone(timeZone: string): moment.MomentZone {
   const zone = moment.tz.zone(timeZone);
@@ -18,13 +21,17 @@ function formatUtcDate(epochMs: number): string {
   return new Date(epochMs).toISOString().slice(0, 10);
 }
 
-export function getLocalDate(instant: number, timeZone: string): string {
+export function getLocalDate(instant: Instant, timeZone: string): string {
+  const epochMs = new Date(instant).getTime();
   return formatUtcDate(
-    instant - getZone(timeZone).utcOffset(instant) * MINUTE_MS,
+    epochMs - getZone(timeZone).utcOffset(epochMs) * MINUTE_MS,
   );
 }
 
-/** A local time that daylight saving skips moves forward; a repeated one is its first occurrence. */
+/**
+ * Returns epoch milliseconds. A local time that daylight saving skips moves
+ * forward, and a repeated one is its first occurrence.
+ */
 export function getInstant(
   date: string,
   timeOfDay: string,

@@ -1,9 +1,11 @@
+import { expect, test } from 'vitest';
 import {
   formatCountdown,
   formatDuration,
+  formatPhoneNumber,
   formatPrice,
   getInitials,
-} from './formatting';
+} from './text';
 
 test.each([
   [0, '$0'],
@@ -32,4 +34,11 @@ test.each([
   ['𠮷田 花子', '𠮷花'],
 ])('the initials of %s are %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ['+12125550147', '(212) 555-0147'],
+  ['+442079460958', '+44 20 7946 0958'],
+])('formats %s as %s in a US studio', (phoneNumber, expected) => {
+  expect(formatPhoneNumber(phoneNumber, 'US')).toBe(expected);
 });

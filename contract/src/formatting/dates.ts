@@ -1,5 +1,7 @@
 import moment from 'moment-timezone';
 
+import { addDays } from '../time/localTime';
+
 // A date is `YYYY-MM-DD` and belongs to no time zone.
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
@@ -22,9 +24,9 @@ export function formatDate(date: string, style: DateStyle): string {
   return moment.utc(date, DATE_FORMAT).format(formatsByStyle[style]);
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return moment
-    .utc(date, DATE_FORMAT)
-    .add(dayCount, 'days')
-    .format(DATE_FORMAT);
+export function formatRelativeDate(date: string, today: string): string {
+  if (date === today) {
+    return 'Today';
+  }
+  return date === addDays(today, 1) ? 'Tomorrow' : formatDate(date, 'short');
 }

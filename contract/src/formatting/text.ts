@@ -1,3 +1,5 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');
 }
@@ -40,4 +42,19 @@ export function getInitials(name: string): string {
   return [firstWord, otherWords.at(-1) ?? '']
     .map(word => Array.from(word)[0]?.toUpperCase() ?? '')
     .join('');
+}
+
+/** Formats an E.164 number, nationally when it can belong to `country`. */
+export function formatPhoneNumber(
+  phoneNumber: string,
+  country: string,
+): string {
+  const parsedNumber = parsePhoneNumberFromString(phoneNumber);
+  const isNational = parsedNumber
+    ?.getPossibleCountries()
+    .some(possibleCountry => possibleCountry === country);
+  return (
+    parsedNumber?.format(isNational ? 'NATIONAL' : 'INTERNATIONAL') ??
+    phoneNumber
+  );
 }

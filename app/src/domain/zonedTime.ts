@@ -1,0 +1,54 @@
+import {
+  formatZonedDateTime,
+  formatStudioTime,
+} from '@featherline/contract/formatting/studioTime';
+import type { Instant } from '@featherline/contract/time/localTime';
+import moment from 'moment-timezone';
+
+// Every time is shown in the studio's zone, which is named when the phone's offset differs.
+
+/** Returns the studio zone's abbreviation, or null when the phone has the same offset. */
+export function getForeignZoneAbbreviation(
+  instant: Instant,
+  timeZone: string,
+): string | null {
+  const studioTime = moment.tz(instant, timeZone);
+  const phoneOffset = -new Date(instant).getTimezoneOffset();
+  return studioTime.utcOffset() === phoneOffset ? null : studioTime.zoneAbbr();
+}
+
+function appendForeignZone(
+  text: string,
+  instant: Instant,
+  timeZone: string,
+): string {
+  const abbreviation = getForeignZoneAbbreviation(instant, timeZone);
+  return abbreviation ? `${text} ${abbreviation}` : text;
+}
+
+export function formatZonedTime(instant: Instant, timeZone: string): string {
+  return appendForeignZone(
+    formatStudioTime(instant, timeZone),
+    instant,
+    timeZone,
+  );
+}
+
+export function formatZonedTimeRange(
+  start: Instant,
+  end: Instant,
+  timeZone: string,
+): string {
+  return `${formatStudioTime(start, timeZone)} – ${formatZonedTime(end, timeZone)}`;
+}
+
+export function formatZonedDateTime(
+  instant: Instant,
+  timeZone: string,
+): string {
+  return appendForeignZone(
+    formatZonedDateTime(instant, timeZone),
+    instant,
+    timeZone,
+  );
+}
