@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@featherline/contract/time/durations';
 import type { Transaction } from '../../server/src/db/connection';
 import { appointments } from '../../server/src/db/schema/appointments';
 import { pointsEntries, reviews } from '../../server/src/db/schema/rewards';
@@ -7,7 +8,6 @@ import {
   computeVisitPoints,
   REVIEW_POINTS,
 } from '../../server/src/features/rewards/pointsRules';
-import { addMilliseconds, DAY_MS } from '../../server/src/time/durations';
 import type { ServiceRow } from './seedStudio';
 
 export interface DemoAppointment {

@@ -1,3 +1,9 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
+import { addDays } from '@featherline/contract/time/localTime';
 import type { Transaction } from '../../server/src/db/connection';
 import { users } from '../../server/src/db/schema/accounts';
 import {
@@ -6,12 +12,6 @@ import {
   type Interval,
   overlapsAny,
 } from '../../server/src/features/slots/availability';
-import {
-  addMilliseconds,
-  DAY_MS,
-  MINUTE_MS,
-} from '../../server/src/time/durations';
-import { addDays } from '../../server/src/time/localTime';
 import type { DemoAppointment } from './appointments';
 import { SeededRandom } from './SeededRandom';
 import { DEMO_TIME_ZONE, type SeededArtist } from './seedStudio';

@@ -1,14 +1,14 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  HOUR_MS,
+} from '@featherline/contract/time/durations';
+import { addDays, getLocalDate } from '@featherline/contract/time/localTime';
 import type { Transaction } from '../../server/src/db/connection';
 import { getOnlyRow } from '../../server/src/db/rows';
 import { familyMembers, users } from '../../server/src/db/schema/accounts';
 import { staffNotes } from '../../server/src/db/schema/personRecords';
 import { getShiftIntervals } from '../../server/src/features/slots/availability';
-import {
-  addMilliseconds,
-  DAY_MS,
-  HOUR_MS,
-} from '../../server/src/time/durations';
-import { addDays, getLocalDate } from '../../server/src/time/localTime';
 import type { DemoAppointment } from './appointments';
 import { DEMO_TIME_ZONE, type SeededArtist } from './seedStudio';
 import { testLogins } from './testLogins';

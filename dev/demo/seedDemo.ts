@@ -1,9 +1,9 @@
+import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../server/src/db/connection';
 import { migrateDatabase } from '../../server/src/migrate';
 import { StartupError } from '../../server/src/startup';
-import { addMilliseconds, HOUR_MS } from '../../server/src/time/durations';
-import { getLocalDate } from '../../server/src/time/localTime';
 import { insertDemoAppointments } from './appointments';
 import { planArtistCalendar, seedClients } from './calendar';
 import { seedRegularClient } from './regularClient';

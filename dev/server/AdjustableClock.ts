@@ -1,4 +1,4 @@
-import type { Clock } from '../../server/src/time/clock';
+import type { Clock } from '../../server/src/clock';
 
 /** A running clock whose time can be set. */
 export class AdjustableClock implements Clock {

@@ -1,7 +1,10 @@
+import {
+  addMilliseconds,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
 import { z } from 'zod';
 import { ApiError } from '../../server/src/http/ApiError';
 import type { Server } from '../../server/src/http/server';
-import { addMilliseconds, MINUTE_MS } from '../../server/src/time/durations';
 import { testLogins } from '../demo/testLogins';
 import type { AdjustableClock } from './AdjustableClock';
 import type { Outbox } from './Outbox';

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
+import type { Clock } from './clock';
 import type { Database } from './db/connection';
 import type { EmailSender } from './gateways/emailSender';
 import type { SmsSender } from './gateways/smsSender';
-import type { Clock } from './time/clock';
 
 export interface ServerConfig {
   authSecret: string;

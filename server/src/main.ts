@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { systemClock } from './clock';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/connection';
 import { environmentSchema } from './environment';
@@ -8,7 +9,6 @@ import { createServer } from './http/createServer';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrate';
 import { parseSettings, runEntryPoint, StartupError } from './startup';
-import { systemClock } from './time/clock';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 

@@ -1,9 +1,12 @@
 import {
+  formatDuration,
+  formatPrice,
+} from '@featherline/contract/formatting/text';
+import {
   type Service,
   type ServiceCategory,
   serviceCategorySchema,
 } from '@featherline/contract/services';
-import { formatDuration, formatPrice } from './formatting';
 
 export const labelsByCategory: Record<ServiceCategory, string> = {
   brow: 'Brows',

@@ -1,5 +1,6 @@
 import type { SlotDay } from '@featherline/contract/slots';
-import { getStudioHour, type Instant } from './studioTime';
+import type { Instant } from '@featherline/contract/time/localTime';
+import moment from 'moment-timezone';
 
 const DAY_PERIODS = ['Morning', 'Afternoon', 'Evening'] as const;
 const AFTERNOON_START_HOUR = 12;

@@ -1,5 +1,5 @@
 import {
-  formatZonedDateTime,
+  formatDateTime,
   formatStudioTime,
 } from '@featherline/contract/formatting/studioTime';
 import type { Instant } from '@featherline/contract/time/localTime';
@@ -47,7 +47,7 @@ export function formatZonedDateTime(
   timeZone: string,
 ): string {
   return appendForeignZone(
-    formatZonedDateTime(instant, timeZone),
+    formatDateTime(instant, timeZone),
     instant,
     timeZone,
   );

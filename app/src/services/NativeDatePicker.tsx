@@ -1,7 +1,7 @@
+import { DATE_FORMAT } from '@featherline/contract/formatting/dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { Platform } from 'react-native';
-import { DATE_FORMAT } from '../domain/dates';
 import type { DatePickerProps } from '../domain/deviceAdapters';
 
 /** The picker works in the phone's zone. Noon exists on every date, whereas daylight saving can skip midnight. */

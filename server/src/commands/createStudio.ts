@@ -2,8 +2,8 @@ import { createNameSchema, emailSchema } from '@featherline/contract/common';
 import { getCountries } from 'libphonenumber-js';
 import moment from 'moment-timezone';
 import { z } from 'zod';
+import { systemClock } from '../clock';
 import { createStudio } from '../features/studio/createStudio';
-import { systemClock } from '../time/clock';
 import { runCommand } from './runCommand';
 
 const optionsSchema = z.object({

@@ -1,10 +1,10 @@
 import { emailSchema } from '@featherline/contract/common';
 import { z } from 'zod';
+import { systemClock } from '../clock';
 import { runTransaction } from '../db/connection';
 import { studios } from '../db/schema/studio';
 import { grantAdmin } from '../features/staffMembers/staffAccounts';
 import { StartupError } from '../startup';
-import { systemClock } from '../time/clock';
 import { runCommand } from './runCommand';
 
 await runCommand(z.object({ email: emailSchema }), async (db, { email }) => {

@@ -1,6 +1,6 @@
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { useEffect, useState } from 'react';
 import { getServerTime } from '../../data/serverClock';
-import { getLocalDate } from '../../domain/studioTime';
 import { useStudio } from './useStudio';
 
 const DEFAULT_UPDATE_INTERVAL_MS = 15_000;

@@ -3,12 +3,15 @@ import {
   HOLD_DURATION_MINUTES,
   type HoldSlotRequest,
 } from '@featherline/contract/appointments';
+import {
+  addMilliseconds,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { defineQuery, type Executor } from '../../db/connection';
 import { appointments, browTryOns } from '../../db/schema/appointments';
 import { requireRecord } from '../../http/ApiError';
-import { addMilliseconds, MINUTE_MS } from '../../time/durations';
 import { getActiveService } from '../services/services';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { getAppointment } from './appointmentDetails';

@@ -1,7 +1,11 @@
 import { SLOT_UNAVAILABLE_MESSAGE } from '@featherline/contract/errors';
+import {
+  addMilliseconds,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
 import type { AppointmentRow } from '../../db/schema/appointments';
 import { ApiError } from '../../http/ApiError';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { BUFFER_MS } from '../slots/availability';
 
 const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;

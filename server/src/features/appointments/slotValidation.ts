@@ -1,5 +1,5 @@
+import { addMilliseconds, DAY_MS } from '@featherline/contract/time/durations';
 import type { Transaction } from '../../db/connection';
-import { addMilliseconds, DAY_MS } from '../../time/durations';
 import { findFreeStaffId } from '../slots/availability';
 import { loadStaffSchedules } from '../slots/staffSchedules';
 import { getStudioSettings } from '../studio/settings';

@@ -1,9 +1,13 @@
+import {
+  addMilliseconds,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
 import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/connection';
 import { codeRequestCounters } from '../../db/schema/accounts';
 import { ApiError } from '../../http/ApiError';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time/durations';
 import { computeKeyedHash } from './keyedHash';
 
 const MAX_HOURLY_REQUESTS_PER_IDENTIFIER_AND_IP = 5;

@@ -1,10 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
+import {
+  addMilliseconds,
+  DAY_MS,
+  HOUR_MS,
+} from '@featherline/contract/time/durations';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { defineQuery, type Executor } from '../../db/connection';
 import { authTokens } from '../../db/schema/accounts';
 import { staffMembers } from '../../db/schema/studio';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../time/durations';
 
 export const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_USE_UPDATE_INTERVAL_MS = HOUR_MS;

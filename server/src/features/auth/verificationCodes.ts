@@ -1,10 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_MAX_ATTEMPTS } from '@featherline/contract/auth';
+import {
+  addMilliseconds,
+  MINUTE_MS,
+} from '@featherline/contract/time/durations';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { verificationCodes } from '../../db/schema/accounts';
 import { ApiError } from '../../http/ApiError';
-import { addMilliseconds, MINUTE_MS } from '../../time/durations';
 import { countCodeRequest } from './codeRequestLimits';
 import type { Identifier } from './identifiers';
 import { computeKeyedHash } from './keyedHash';

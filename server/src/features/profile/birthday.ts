@@ -1,5 +1,5 @@
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { ApiError } from '../../http/ApiError';
-import { getLocalDate } from '../../time/localTime';
 
 export function assertBirthdayNotInFuture(
   birthday: string | null | undefined,

@@ -1,8 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '@featherline/contract/time/durations';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 import { computeAvailabilityNaively } from '../../../test/availabilityOracle';
-import { DAY_MS, MINUTE_MS } from '../../time/durations';
 import { computeAvailability, findFreeStaffId } from './availability';
 
 const PROPERTY_OPTIONS = { seed: 20270104, numRuns: 120 };

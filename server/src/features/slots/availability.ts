@@ -1,12 +1,12 @@
 import { BOOKING_WINDOW_DAYS } from '@featherline/contract/slots';
 import type { Shift } from '@featherline/contract/staffMembers';
-import { HOUR_MS, MINUTE_MS } from '../../time/durations';
+import { HOUR_MS, MINUTE_MS } from '@featherline/contract/time/durations';
 import {
   addDays,
   getInstant,
   getLocalDate,
   getWeekday,
-} from '../../time/localTime';
+} from '@featherline/contract/time/localTime';
 
 // Every current UTC offset is a multiple of 15 minutes, so the epoch grid is the local grid.
 const GRID_MS = 15 * MINUTE_MS;

@@ -3,8 +3,8 @@ import {
   type Slots,
   type SlotsQuery,
 } from '@featherline/contract/slots';
+import { addMilliseconds, DAY_MS } from '@featherline/contract/time/durations';
 import type { ServerContext } from '../../context';
-import { addMilliseconds, DAY_MS } from '../../time/durations';
 import { loadBookingSubject } from '../appointments/bookingSubject';
 import { getActiveService } from '../services/services';
 import { getStudioSettings } from '../studio/settings';

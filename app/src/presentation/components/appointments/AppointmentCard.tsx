@@ -1,14 +1,12 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { formatStudioDate } from '@featherline/contract/formatting/studioTime';
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {
   getPersonName,
   isFamilyAppointment,
 } from '../../../domain/appointments';
-import {
-  formatStudioDate,
-  formatZonedTime,
-  getLocalDate,
-} from '../../../domain/studioTime';
+import { formatZonedTime } from '../../../domain/zonedTime';
 import { useStudio } from '../../hooks/useStudio';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';

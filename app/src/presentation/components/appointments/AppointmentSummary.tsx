@@ -1,13 +1,14 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { formatStudioDate } from '@featherline/contract/formatting/studioTime';
+import {
+  formatDuration,
+  formatPrice,
+} from '@featherline/contract/formatting/text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { getPersonName } from '../../../domain/appointments';
-import { formatDuration, formatPrice } from '../../../domain/formatting';
-import {
-  formatStudioDate,
-  formatZonedTimeRange,
-} from '../../../domain/studioTime';
+import { formatZonedTimeRange } from '../../../domain/zonedTime';
 import { useStudio } from '../../hooks/useStudio';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
+import { formatDate } from '@featherline/contract/formatting/dates';
 import type { SlotDay } from '@featherline/contract/slots';
 import { useEffect, useRef, useState } from 'react';
 import { type ScrollView, useWindowDimensions } from 'react-native';
-import { formatDate } from '../../../domain/dates';
 import { createStyles } from '../../theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 import { HorizontalScroll } from '../common/HorizontalScroll';

@@ -1,5 +1,5 @@
+import { formatCountdown } from '@featherline/contract/formatting/text';
 import Timer from 'lucide-react-native/icons/timer';
-import { formatCountdown } from '../../../domain/formatting';
 import { useRemainingSeconds } from '../../hooks/useServerTime';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Flex';

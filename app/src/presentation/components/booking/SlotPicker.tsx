@@ -1,6 +1,6 @@
+import { formatDate } from '@featherline/contract/formatting/dates';
 import type { SlotDay, Slots } from '@featherline/contract/slots';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { formatDate } from '../../../domain/dates';
 import { selectSlotDay } from '../../../domain/slots';
 import { EmptyState } from '../common/EmptyState';
 import { DayStrip } from './DayStrip';

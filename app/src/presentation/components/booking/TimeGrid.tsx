@@ -1,9 +1,7 @@
+import { formatStudioTime } from '@featherline/contract/formatting/studioTime';
 import { useWindowDimensions } from 'react-native';
 import { groupByDayPeriod } from '../../../domain/slots';
-import {
-  formatStudioTime,
-  getForeignZoneAbbreviation,
-} from '../../../domain/studioTime';
+import { getForeignZoneAbbreviation } from '../../../domain/zonedTime';
 import { useStudio } from '../../hooks/useStudio';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/metrics';

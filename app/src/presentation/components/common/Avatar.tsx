@@ -1,5 +1,5 @@
+import { getInitials } from '@featherline/contract/formatting/text';
 import { View } from 'react-native';
-import { getInitials } from '../../../domain/formatting';
 import { createStyles } from '../../theme/createStyles';
 import { radius } from '../../theme/metrics';
 import { Text } from './Text';

@@ -1,4 +1,4 @@
-import { formatDate } from '../../../domain/dates';
+import { formatDate } from '@featherline/contract/formatting/dates';
 import { createStyles } from '../../theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 import { Column } from './Flex';

@@ -1,9 +1,9 @@
+import { formatDate } from '@featherline/contract/formatting/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { formatDate } from '../../../domain/dates';
 import { useDeviceAdapters } from '../../hooks/useDeviceAdapters';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Column, Row } from '../common/Flex';

@@ -1,14 +1,12 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { formatRelativeDate } from '@featherline/contract/formatting/dates';
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { StyleSheet } from 'react-native';
 import {
   getPersonName,
   isFamilyAppointment,
 } from '../../../domain/appointments';
-import {
-  formatRelativeDate,
-  formatZonedTime,
-  getLocalDate,
-} from '../../../domain/studioTime';
+import { formatZonedTime } from '../../../domain/zonedTime';
 import { useToday } from '../../hooks/useServerTime';
 import { useStudio } from '../../hooks/useStudio';
 import { spacing } from '../../theme/metrics';

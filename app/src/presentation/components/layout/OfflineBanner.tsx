@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { formatZonedDateTime } from '../../../domain/studioTime';
+import { formatZonedDateTime } from '../../../domain/zonedTime';
 import { useLastUpdateTime } from '../../hooks/useConnection';
 import { useStudio } from '../../hooks/useStudio';
 import { createStyles } from '../../theme/createStyles';

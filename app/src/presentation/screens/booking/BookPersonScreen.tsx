@@ -1,4 +1,4 @@
-import { formatFullName } from '../../../domain/formatting';
+import { formatFullName } from '@featherline/contract/formatting/text';
 import { BookingStep } from '../../components/booking/BookingStep';
 import { PersonOption } from '../../components/booking/PersonOption';
 import { Button } from '../../components/common/Button';

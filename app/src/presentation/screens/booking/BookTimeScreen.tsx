@@ -1,5 +1,5 @@
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { formatServiceTerms } from '../../../domain/services';
-import { getLocalDate } from '../../../domain/studioTime';
 import { BookingStep } from '../../components/booking/BookingStep';
 import {
   SLOT_PICKER_SKELETON_HEIGHTS,
