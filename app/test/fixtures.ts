@@ -19,6 +19,7 @@ export function buildStudio(values) {
     cancellationPolicy: 'Late cancellations cost half the price.',
     latePolicy: 'We keep your time for 10 minutes.',
     openingHours: [{ day: 2, start: '09:00', end: '17:00' }],
+    closures: [],
     bookingOpen: true,
     signInChannels: ['email', 'phone'],
     ...values,

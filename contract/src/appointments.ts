@@ -21,6 +21,11 @@ export const APPOINTMENT_STATUSES = [
 ] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
+export type AppointmentOutcome = Extract<
+  AppointmentStatus,
+  'completed' | 'no_show'
+>;
+
 /** The side that made a change to an appointment. */
 export const ACTORS = ['client', 'staff'] as const;
 export type Actor = (typeof ACTORS)[number];

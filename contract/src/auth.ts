@@ -34,3 +34,6 @@ export const signInResultSchema = z.object({
   user: userSchema,
 });
 export type SignInResult = z.infer<typeof signInResultSchema>;
+
+export const sentCodeSchema = z.object({ sentTo: z.string() });
+export type SentCode = z.infer<typeof sentCodeSchema>;

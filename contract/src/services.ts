@@ -47,3 +47,8 @@ export const createServiceSchema = updateServiceSchema.extend(
   }).shape,
 );
 export type CreateServiceRequest = z.infer<typeof createServiceSchema>;
+
+export const serviceRemovalSchema = z.object({
+  outcome: z.enum(['deleted', 'deactivated']),
+});
+export type ServiceRemoval = z.infer<typeof serviceRemovalSchema>;

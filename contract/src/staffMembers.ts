@@ -82,3 +82,9 @@ export const updateStaffMemberSchema = createStaffMemberSchema
   .omit({ email: true })
   .partial();
 export type UpdateStaffMemberRequest = z.infer<typeof updateStaffMemberSchema>;
+
+/** The fields that only an admin changes. */
+export const staffAccessSchema = staffMemberSchema
+  .pick({ active: true, isAdmin: true })
+  .partial();
+export type StaffAccess = z.infer<typeof staffAccessSchema>;

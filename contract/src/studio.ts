@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { signInChannelSchema } from './auth';
-import { createNameSchema, createTextSchema, phoneSchema } from './common';
+import {
+  createNameSchema,
+  createTextSchema,
+  instantSchema,
+  phoneSchema,
+} from './common';
 import { shiftSchema } from './staffMembers';
 
 export const ADDRESS_MAX_LENGTH = 200;
@@ -18,6 +23,8 @@ export const studioSchema = z.object({
   latePolicy: z.string(),
   /** The union of the active staff members' weekly hours. */
   openingHours: z.array(shiftSchema),
+  /** Current and future closures, which override `openingHours`. */
+  closures: z.array(z.object({ start: instantSchema, end: instantSchema })),
   /** Whether a staff member with weekly hours offers an active service. */
   bookingOpen: z.boolean(),
   signInChannels: z.array(signInChannelSchema),

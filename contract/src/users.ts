@@ -7,7 +7,9 @@ import {
   phoneSchema,
 } from './common';
 
-export const tierSchema = z.enum(['Bronze', 'Silver', 'Gold']);
+/** From lowest to highest. */
+export const TIERS = ['Bronze', 'Silver', 'Gold'] as const;
+export const tierSchema = z.enum(TIERS);
 export type Tier = z.infer<typeof tierSchema>;
 
 export const userSchema = z.object({

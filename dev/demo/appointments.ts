@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { REVIEW_EDIT_DAYS } from '@featherline/contract/reviews';
+import { REVIEW_POINTS } from '@featherline/contract/rewards';
 import { addMilliseconds, DAY_MS } from '@featherline/contract/time/durations';
 import type { Transaction } from '../../server/src/db/connection';
 import { appointments } from '../../server/src/db/schema/appointments';
 import { pointsEntries, reviews } from '../../server/src/db/schema/rewards';
 import { computeAppointmentTimes } from '../../server/src/features/appointments/rules';
-import {
-  computeVisitPoints,
-  REVIEW_POINTS,
-} from '../../server/src/features/rewards/pointsRules';
+import { computeVisitPoints } from '../../server/src/features/rewards/pointsRules';
 import type { ServiceRow } from './seedStudio';
 
 export interface DemoAppointment {
@@ -83,9 +82,13 @@ export async function insertDemoAppointments(
         reviewRows.push({
           ...review,
           appointmentId: id,
+          staffId: values.staffId,
           ownerId: values.ownerId,
           createdAt: times.endAt,
-          editableUntil: addMilliseconds(times.endAt, 7 * DAY_MS),
+          editableUntil: addMilliseconds(
+            times.endAt,
+            REVIEW_EDIT_DAYS * DAY_MS,
+          ),
         });
       }
     }

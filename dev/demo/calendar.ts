@@ -9,9 +9,11 @@ import { users } from '../../server/src/db/schema/accounts';
 import {
   BUFFER_MS,
   getShiftIntervals,
+} from '../../server/src/features/slots/availability';
+import {
   type Interval,
   overlapsAny,
-} from '../../server/src/features/slots/availability';
+} from '../../server/src/features/slots/intervals';
 import type { DemoAppointment } from './appointments';
 import { SeededRandom } from './SeededRandom';
 import { DEMO_TIME_ZONE, type SeededArtist } from './seedStudio';

@@ -52,7 +52,6 @@ export async function seedRegularClient(
   await transaction.insert(staffNotes).values({
     ownerId: client.id,
     text: 'Tint: 2 parts light brown, 1 part graphite. Lash map: C curl, 9–12 mm, cat eye.',
-    updatedAt: now,
   });
 
   /** Plans an appointment one hour into the artist's first shift on or after `dayOffset`. */

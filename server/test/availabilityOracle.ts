@@ -2,9 +2,9 @@ import moment from 'moment-timezone';
 import type {
   AvailabilityInput,
   DayAvailability,
-  Interval,
   StaffSchedule,
 } from '../src/features/slots/availability';
+import type { Interval } from '../src/features/slots/intervals';
 
 function overlapsAny(
   intervals: Interval[],

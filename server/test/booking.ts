@@ -1,11 +1,5 @@
-import { expect } from 'vitest';
+import { readSuccessBody } from './responses';
 import { getStudioTimeOfDay, parseStudioTime } from './studioTime';
-
-/** Returns the JSON of a response that must have succeeded. */
-export function readSuccessBody(response) {
-  expect(response.statusCode, response.body).toBeLessThan(300);
-  return response.json();
-}
 
 export function postHold(client, service, localStart, fields) {
   return client.post('/appointments/hold', {
@@ -66,10 +60,30 @@ export async function listSlotTimes(client, service, date, query) {
   return days.find(day => day.date === date).startTimes.map(getStudioTimeOfDay);
 }
 
-export function countStatusCodes(responses) {
-  const counts = {};
-  for (const { statusCode } of responses) {
-    counts[statusCode] = (counts[statusCode] ?? 0) + 1;
-  }
-  return counts;
+/** Books through the staff route, which accepts any time. `studio` is the result of `createBookableStudio`. */
+export async function bookAsStaff(
+  { staff, staffMember, service, client },
+  localStart,
+  fields,
+) {
+  return readSuccessBody(
+    await staff.post('/staff/appointments', {
+      ownerId: client.id,
+      serviceId: service.id,
+      staffId: staffMember.id,
+      start: parseStudioTime(localStart),
+      ...fields,
+    }),
+  );
+}
+
+export async function createCompletedAppointment(
+  studio,
+  localStart = '2027-01-03 10:00',
+  fields,
+) {
+  const appointment = await bookAsStaff(studio, localStart, fields);
+  return readSuccessBody(
+    await studio.staff.post(`/staff/appointments/${appointment.id}/complete`),
+  );
 }

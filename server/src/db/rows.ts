@@ -1,4 +1,6 @@
-import { PAGE_SIZE, type Page } from '@featherline/contract/common';
+import { type Page, PAGE_SIZE } from '@featherline/contract/common';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 /** One row more than a page, which shows whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
@@ -13,6 +15,18 @@ export function buildPage<Item extends { id: string }>(
     items,
     nextCursor: lastItem && rows.length > PAGE_SIZE ? lastItem.id : null,
   };
+}
+
+/** Matches the rows that sort after the row whose id is the placeholder `cursor`, or all rows without a cursor. */
+export function followsCursor(
+  table: PgTable,
+  sortColumns: PgColumn[],
+  order: 'ascending' | 'descending',
+): SQL {
+  const cursor = sql.placeholder('cursor');
+  const sortKey = sql.join(sortColumns, sql`, `);
+  const operator = order === 'ascending' ? sql`>` : sql`<`;
+  return sql`(${cursor}::uuid is null or (${sortKey}) ${operator} (select ${sortKey} from ${table} where id = ${cursor}))`;
 }
 
 /** Returns the row of a query that always yields exactly one. */

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import { registerAccountRoutes } from '../features/account/routes';
 import { registerAppointmentRoutes } from '../features/appointments/routes';
 import { registerStaffAppointmentRoutes } from '../features/appointments/staffRoutes';
 import { requireAuthentication, requireStaff } from '../features/auth/access';
@@ -6,13 +7,26 @@ import {
   registerSignInRoutes,
   registerSignOutRoute,
 } from '../features/auth/routes';
+import { registerStaffClientRoutes } from '../features/clients/routes';
+import { registerFamilyRoutes } from '../features/family/routes';
 import { registerHealthRoute } from '../features/health/routes';
-import { registerProfileRoutes } from '../features/profile/routes';
+import {
+  registerReviewRoutes,
+  registerStaffReviewRoutes,
+} from '../features/reviews/routes';
+import {
+  registerRewardsRoutes,
+  registerStaffRewardsRoutes,
+} from '../features/rewards/routes';
+import { registerScheduleRoutes } from '../features/schedule/routes';
 import {
   registerServiceRoutes,
   registerStaffServiceRoutes,
 } from '../features/services/routes';
-import { registerSlotRoutes } from '../features/slots/routes';
+import {
+  registerSlotRoutes,
+  registerStaffSlotRoutes,
+} from '../features/slots/routes';
 import { registerStaffMemberRoutes } from '../features/staffMembers/routes';
 import {
   registerStaffStudioRoutes,
@@ -29,7 +43,10 @@ function registerPublicRoutes(server: Server, context: ServerContext): void {
 
 function registerClientRoutes(server: Server, context: ServerContext): void {
   registerAppointmentRoutes(server, context);
-  registerProfileRoutes(server, context);
+  registerAccountRoutes(server, context);
+  registerFamilyRoutes(server, context);
+  registerReviewRoutes(server, context);
+  registerRewardsRoutes(server, context);
   registerServiceRoutes(server, context);
   registerSignOutRoute(server, context);
   registerSlotRoutes(server, context);
@@ -37,7 +54,12 @@ function registerClientRoutes(server: Server, context: ServerContext): void {
 
 function registerStaffRoutes(server: Server, context: ServerContext): void {
   registerStaffAppointmentRoutes(server, context);
+  registerScheduleRoutes(server, context);
+  registerStaffClientRoutes(server, context);
   registerStaffMemberRoutes(server, context);
+  registerStaffReviewRoutes(server, context);
+  registerStaffRewardsRoutes(server, context);
+  registerStaffSlotRoutes(server, context);
   registerStaffServiceRoutes(server, context);
   registerStaffStudioRoutes(server, context);
 }

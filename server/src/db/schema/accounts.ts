@@ -1,3 +1,4 @@
+import { RELATIONS } from '@featherline/contract/familyMembers';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -22,6 +23,12 @@ export const users = pgTable(
     signInPhone: text().unique('users_sign_in_phone_unique'),
     /** Unverified contact data. */
     phone: text(),
+    /** Starts with the name, so it is also the sort key of the client list. A custom migration defines `fold_text`. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`trim(fold_text(first_name || ' ' || last_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(sign_in_phone, '')))`,
+      ),
     birthday: date(),
     remindersOn: boolean().notNull().default(false),
     profileComplete: boolean().notNull().default(false),
@@ -31,20 +38,17 @@ export const users = pgTable(
     updatedAt: timestamp({ withTimezone: true }),
   },
   table => [
-    index('users_name_index').on(
-      sql`lower(${table.firstName})`,
-      sql`lower(${table.lastName})`,
-      table.id,
+    index('users_sort_index').on(table.searchText, table.id),
+    index('users_search_index').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
     ),
   ],
 );
 
-export const relationEnum = pgEnum('relation', [
-  'child',
-  'partner',
-  'parent',
-  'other',
-]);
+export type UserRow = typeof users.$inferSelect;
+
+export const relationEnum = pgEnum('relation', RELATIONS);
 
 export const familyMembers = pgTable(
   'family_members',

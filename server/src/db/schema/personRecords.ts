@@ -1,12 +1,5 @@
 import { sql } from 'drizzle-orm';
-import {
-  index,
-  pgTable,
-  text,
-  timestamp,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { familyMembers, users } from './accounts';
 
 /** The columns of a record about one person: the account holder or one of their family members. */
@@ -29,7 +22,6 @@ export const staffNotes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     ...personColumns,
     text: text().notNull(),
-    updatedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [
     uniqueIndex('staff_notes_person_unique').on(table.personId),

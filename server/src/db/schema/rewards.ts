@@ -1,3 +1,5 @@
+import { POINTS_REASONS } from '@featherline/contract/rewards';
+import { TIERS } from '@featherline/contract/users';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -12,14 +14,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { appointments } from './appointments';
+import { staffMembers } from './studio';
 
-export const pointsReasonEnum = pgEnum('points_reason', [
-  'visit',
-  'review',
-  'birthday',
-  'redeem',
-  'adjust',
-]);
+export const pointsReasonEnum = pgEnum('points_reason', POINTS_REASONS);
 
 /** An append-only ledger. The balance, lifetime points and tier are derived from it. */
 export const pointsEntries = pgTable(
@@ -50,7 +47,7 @@ export const pointsEntries = pgTable(
   ],
 );
 
-export const tierEnum = pgEnum('tier', ['Bronze', 'Silver', 'Gold']);
+export const tierEnum = pgEnum('tier', TIERS);
 
 export const perks = pgTable('perks', {
   id: uuid().primaryKey().defaultRandom(),
@@ -58,7 +55,6 @@ export const perks = pgTable('perks', {
   title: text().notNull(),
   description: text().notNull().default(''),
   sequenceNumber: integer().generatedAlwaysAsIdentity(),
-  updatedAt: timestamp({ withTimezone: true }),
 });
 
 export const reviews = pgTable(
@@ -70,6 +66,9 @@ export const reviews = pgTable(
       .unique('reviews_appointment_id_unique')
       .references(() => appointments.id),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    staffId: uuid()
+      .notNull()
+      .references(() => staffMembers.id),
     stars: integer().notNull(),
     comment: text().notNull().default(''),
     createdAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,5 +1,5 @@
 import type { Appointment } from '@featherline/contract/appointments';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineQuery, type Executor } from '../../db/connection';
 import { familyMembers, users } from '../../db/schema/accounts';
@@ -7,7 +7,10 @@ import { appointments, browTryOns } from '../../db/schema/appointments';
 import { reviews } from '../../db/schema/rewards';
 import { services, staffMembers } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
+import { personName } from '../family/personName';
+import { serializeReview } from '../reviews/serializeReview';
 import { getFreeCancellationDeadline } from './rules';
+import { isHeld } from './statusConditions';
 
 interface AppointmentQueryOptions {
   /** The unique name of the prepared statement. */
@@ -21,11 +24,6 @@ type AppointmentQuery = (
   db: Executor,
   placeholderValues: Record<string, unknown>,
 ) => Promise<Appointment[]>;
-
-const personName = sql<string | null>`trim(coalesce(
-  ${familyMembers.firstName} || ' ' || ${familyMembers.lastName},
-  ${users.firstName} || ' ' || ${users.lastName}
-))`;
 
 /** Defines a prepared query that returns appointments as the API sends them. */
 export function defineAppointmentQuery({
@@ -73,11 +71,7 @@ export function defineAppointmentQuery({
       ).toISOString(),
       cancelledAt: appointment.cancelledAt?.toISOString() ?? null,
       createdAt: appointment.createdAt.toISOString(),
-      review: review && {
-        ...review,
-        createdAt: review.createdAt.toISOString(),
-        editableUntil: review.editableUntil.toISOString(),
-      },
+      review: review && serializeReview(review),
       browTryOn: browTryOn && {
         ...browTryOn,
         createdAt: browTryOn.createdAt.toISOString(),
@@ -109,4 +103,30 @@ export async function getOwnAppointment(
     matches.find(appointment => appointment.ownerId === ownerId),
     'visit',
   );
+}
+
+const queryLatestInChain = defineAppointmentQuery({
+  name: 'select_latest_appointment',
+  where: and(
+    eq(appointments.ownerId, sql.placeholder('ownerId')),
+    eq(
+      appointments.originalAppointmentId,
+      sql`(select original_appointment_id from ${appointments} where id = ${sql.placeholder('appointmentId')})`,
+    ),
+    not(appointments.rescheduled),
+    not(isHeld),
+  ),
+});
+
+/** Returns the appointment itself, or the one that reschedules have replaced it with. */
+export async function getLatestOwnAppointment(
+  db: Executor,
+  ownerId: string,
+  appointmentId: string,
+): Promise<Appointment> {
+  const [appointment] = await queryLatestInChain(db, {
+    ownerId,
+    appointmentId,
+  });
+  return requireRecord(appointment, 'visit');
 }

@@ -5,8 +5,8 @@ import {
   appointments,
 } from '../../db/schema/appointments';
 import { ApiError } from '../../http/ApiError';
-import { resolveFamilyMemberId } from '../family/persons';
-import { type Interval, overlapsAny } from '../slots/availability';
+import { resolveFamilyMemberId } from '../family/familyMembers';
+import { type Interval, overlapsAny } from '../slots/intervals';
 import { getOwnAppointmentRow } from './appointmentRows';
 import type { AppointmentTimes } from './rules';
 import { isUpcoming } from './statusConditions';

@@ -12,7 +12,7 @@ import {
 } from './appointmentRows';
 import { assertBooked, assertClientCanChange } from './rules';
 
-async function cancelAppointment(
+export async function cancelAppointment(
   transaction: Transaction,
   appointment: AppointmentRow,
   actor: Actor,

@@ -1,7 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   cancelAppointment,
-  countStatusCodes,
   createHold,
   createRescheduleHold,
   getAppointment,
@@ -16,6 +15,7 @@ import {
   createClient,
   createTimeOff,
 } from '../../../test/factories';
+import { countStatusCodes } from '../../../test/responses';
 import { parseStudioTime } from '../../../test/studioTime';
 import { context } from '../../../test/testServer';
 
@@ -168,6 +168,19 @@ describe('reschedule', () => {
       replacement.id,
     ]);
     expect(await listAppointmentIds(client, 'past')).toEqual([]);
+  });
+
+  test('the latest version of the old appointment is its replacement', async () => {
+    const replacement = await rescheduleAppointment(
+      client,
+      appointment,
+      '2027-01-13 10:00',
+    );
+    await createRescheduleHold(client, replacement, '2027-01-14 10:00');
+
+    expect(
+      (await client.get(`/appointments/${appointment.id}/latest`)).json(),
+    ).toEqual(replacement);
   });
 
   test('frees the old slot', async () => {

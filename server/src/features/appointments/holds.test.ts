@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import {
   bookAppointment,
-  countStatusCodes,
   createHold,
   getAppointment,
   listAppointmentIds,
@@ -14,6 +13,7 @@ import {
   createFamilyMember,
   createStaffMember,
 } from '../../../test/factories';
+import { countStatusCodes } from '../../../test/responses';
 import { parseStudioTime } from '../../../test/studioTime';
 import { context, db } from '../../../test/testServer';
 import { appointments } from '../../db/schema/appointments';

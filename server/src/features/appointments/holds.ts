@@ -9,7 +9,11 @@ import {
 } from '@featherline/contract/time/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { defineQuery, type Executor } from '../../db/connection';
+import {
+  defineQuery,
+  type Executor,
+  type Transaction,
+} from '../../db/connection';
 import { appointments, browTryOns } from '../../db/schema/appointments';
 import { requireRecord } from '../../http/ApiError';
 import { getActiveService } from '../services/services';
@@ -21,12 +25,19 @@ import { assertClientCanChange, computeAppointmentTimes } from './rules';
 import { validateSlot } from './slotValidation';
 import { isHeld } from './statusConditions';
 
-const deleteAccountHold = defineQuery(db =>
+const deleteHoldsByOwner = defineQuery(db =>
   db
     .delete(appointments)
     .where(and(isHeld, eq(appointments.ownerId, sql.placeholder('ownerId'))))
     .prepare('delete_account_hold'),
 );
+
+export async function deleteAccountHold(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<void> {
+  await deleteHoldsByOwner(transaction).execute({ ownerId });
+}
 
 async function assertOwnBrowTryOn(
   db: Executor,
@@ -70,7 +81,7 @@ export function holdSlot(
       staffId: request.staffId,
     });
 
-    await deleteAccountHold(transaction).execute({ ownerId });
+    await deleteAccountHold(transaction, ownerId);
     const holdId = await insertAppointment(
       transaction,
       {

@@ -3,9 +3,9 @@ import type {
   AppointmentsQuery,
 } from '@featherline/contract/appointments';
 import type { Page } from '@featherline/contract/common';
-import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { buildPage, PAGE_QUERY_LIMIT } from '../../db/rows';
+import { buildPage, followsCursor, PAGE_QUERY_LIMIT } from '../../db/rows';
 import { appointments } from '../../db/schema/appointments';
 import { defineAppointmentQuery } from './appointmentDetails';
 import { isHeld, isUpcoming } from './statusConditions';
@@ -16,11 +16,7 @@ const isListedForOwner = and(
   not(appointments.rescheduled),
 );
 
-function compareWithCursor(operator: '<' | '>'): SQL {
-  const cursor = sql.placeholder('cursor');
-  return sql`(${cursor}::uuid is null or (${appointments.startAt}, ${appointments.id}) ${sql.raw(operator)}
-    (select start_at, id from ${appointments} where id = ${cursor}))`;
-}
+const sortColumns = [appointments.startAt, appointments.id];
 
 const queriesByPeriod = {
   upcoming: defineAppointmentQuery({
@@ -28,9 +24,9 @@ const queriesByPeriod = {
     where: and(
       isListedForOwner,
       isUpcoming(sql.placeholder('now')),
-      compareWithCursor('>'),
+      followsCursor(appointments, sortColumns, 'ascending'),
     ),
-    orderBy: [appointments.startAt, appointments.id],
+    orderBy: sortColumns,
     limit: PAGE_QUERY_LIMIT,
   }),
   past: defineAppointmentQuery({
@@ -38,9 +34,9 @@ const queriesByPeriod = {
     where: and(
       isListedForOwner,
       not(isUpcoming(sql.placeholder('now'))),
-      compareWithCursor('<'),
+      followsCursor(appointments, sortColumns, 'descending'),
     ),
-    orderBy: [desc(appointments.startAt), desc(appointments.id)],
+    orderBy: sortColumns.map(desc),
     limit: PAGE_QUERY_LIMIT,
   }),
 };

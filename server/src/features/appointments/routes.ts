@@ -8,7 +8,10 @@ import {
 import { createPageSchema, idParamsSchema } from '@featherline/contract/common';
 import type { ServerContext } from '../../context';
 import type { Server } from '../../http/server';
-import { getOwnAppointment } from './appointmentDetails';
+import {
+  getLatestOwnAppointment,
+  getOwnAppointment,
+} from './appointmentDetails';
 import { cancelAsClient } from './cancellation';
 import { confirmHold, rescheduleAppointment } from './clientBooking';
 import { holdSlot, releaseHold } from './holds';
@@ -36,6 +39,13 @@ export function registerAppointmentRoutes(
 
   server.get('/appointments/:id', { schema: appointmentRouteSchema }, request =>
     getOwnAppointment(context.db, request.user.id, request.params.id),
+  );
+
+  server.get(
+    '/appointments/:id/latest',
+    { schema: appointmentRouteSchema },
+    request =>
+      getLatestOwnAppointment(context.db, request.user.id, request.params.id),
   );
 
   server.post(

@@ -5,8 +5,10 @@ import {
 } from '@featherline/contract/appointments';
 import type { ServerContext } from '../../context';
 import type { Server } from '../../http/server';
+import { keepAppointment } from '../schedule/flaggedAppointments';
 import { getAppointment } from './appointmentDetails';
 import { cancelAsStaff } from './cancellation';
+import { recordOutcome } from './outcome';
 import { appointmentRouteSchema } from './routes';
 import { bookAsStaff, rescheduleAsStaff } from './staffBooking';
 
@@ -38,6 +40,24 @@ export function registerStaffAppointmentRoutes(
     '/staff/appointments/:id/reschedule',
     { schema: { ...appointmentRouteSchema, body: staffRescheduleSchema } },
     request => rescheduleAsStaff(context, request.params.id, request.body),
+  );
+
+  server.post(
+    '/staff/appointments/:id/complete',
+    { schema: appointmentRouteSchema },
+    request => recordOutcome(context, request.params.id, 'completed'),
+  );
+
+  server.post(
+    '/staff/appointments/:id/no-show',
+    { schema: appointmentRouteSchema },
+    request => recordOutcome(context, request.params.id, 'no_show'),
+  );
+
+  server.post(
+    '/staff/appointments/:id/keep',
+    { schema: appointmentRouteSchema },
+    request => keepAppointment(context.db, request.params.id),
   );
 
   server.post(

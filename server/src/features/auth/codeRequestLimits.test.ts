@@ -1,14 +1,10 @@
 import { expect, test } from 'vitest';
-import { countStatusCodes } from '../../../test/booking';
+import { countStatusCodes, sendConcurrently } from '../../../test/responses';
 import { postCodeRequest } from '../../../test/signIn';
 import { context } from '../../../test/testServer';
 
 async function sendRequests(requestCount, sendRequest) {
-  return countStatusCodes(
-    await Promise.all(
-      Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
-    ),
-  );
+  return countStatusCodes(await sendConcurrently(requestCount, sendRequest));
 }
 
 test('allows 5 requests for one identifier from one IP address', async () => {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { countStatusCodes } from '../../../test/booking';
 import { createClient } from '../../../test/factories';
+import { countStatusCodes } from '../../../test/responses';
 import {
   buildWrongCode,
   postCodeRequest,

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { getOnlyRow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
-import { getUser } from '../profile/profile';
+import { getUser } from '../account/profile';
 import { getStudioSettings } from '../studio/settings';
 import {
   type Identifier,

@@ -46,18 +46,25 @@ async function deliverCode(
   }
 }
 
-/** Sends a new code, which replaces the target's previous one. */
-export async function sendVerificationCode(
-  context: ServerContext,
-  request: CodeRequest,
-): Promise<void> {
-  const { db, clock, config, logger, smsSender } = context;
-  if (request.identifier.channel === 'phone' && !smsSender) {
+export function assertChannelAvailable(
+  { smsSender }: ServerContext,
+  identifier: Identifier,
+): void {
+  if (identifier.channel === 'phone' && !smsSender) {
     throw new ApiError(
       'phone_sign_in_unavailable',
       'We can’t send codes by text message. Please use your e-mail address.',
     );
   }
+}
+
+/** Sends a new code, which replaces the target's previous one. */
+export async function sendVerificationCode(
+  context: ServerContext,
+  request: CodeRequest,
+): Promise<void> {
+  const { db, clock, config, logger } = context;
+  assertChannelAvailable(context, request.identifier);
   await countCodeRequest(context, request.identifier.value, request.ipAddress);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

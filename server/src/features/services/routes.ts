@@ -1,6 +1,7 @@
 import { createListSchema, idParamsSchema } from '@featherline/contract/common';
 import {
   createServiceSchema,
+  serviceRemovalSchema,
   serviceSchema,
   updateServiceSchema,
 } from '@featherline/contract/services';
@@ -12,6 +13,7 @@ import {
   createService,
   listActiveServices,
   listServices,
+  removeService,
   updateService,
 } from './services';
 
@@ -68,5 +70,16 @@ export function registerStaffServiceRoutes(
       },
     },
     request => updateService(context, request.params.id, request.body),
+  );
+
+  server.delete(
+    '/staff/services/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        response: { 200: serviceRemovalSchema },
+      },
+    },
+    request => removeService(context, request.params.id),
   );
 }

@@ -1,10 +1,13 @@
 import { beforeEach, expect, test } from 'vitest';
+import { bookAppointment } from '../../../test/booking';
 import {
+  createBookableStudio,
   createClient,
   createService,
   createStaffMember,
   signInAdmin,
 } from '../../../test/factories';
+import { listItems } from '../../../test/responses';
 
 const LASH_LIFT = {
   name: 'Lash Lift',
@@ -89,5 +92,24 @@ test('clients see only the names of the active staff who offer a service', async
 
   expect(response.json().items).toEqual([
     { id: staffMember.id, displayName: 'Maya' },
+  ]);
+});
+
+test('deleting removes a service without appointments', async () => {
+  const { service } = await createBookableStudio();
+
+  await admin.delete(`/staff/services/${service.id}`);
+
+  expect(await listItems(admin, '/staff/services')).toEqual([]);
+});
+
+test('deleting deactivates a service with appointments', async () => {
+  const { service } = await createBookableStudio();
+  await bookAppointment(client, service, '2027-01-12 10:00');
+
+  await admin.delete(`/staff/services/${service.id}`);
+
+  expect(await listItems(admin, '/staff/services')).toMatchObject([
+    { active: false },
   ]);
 });

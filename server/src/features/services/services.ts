@@ -1,12 +1,14 @@
 import type {
   CreateServiceRequest,
   Service,
+  ServiceRemoval,
   UpdateServiceRequest,
 } from '@featherline/contract/services';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { defineQuery, type Executor } from '../../db/connection';
 import { getOnlyRow } from '../../db/rows';
+import { appointments } from '../../db/schema/appointments';
 import { services } from '../../db/schema/studio';
 import { ApiError, requireRecord } from '../../http/ApiError';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
@@ -70,5 +72,28 @@ export function updateService(
       .where(eq(services.id, serviceId))
       .returning();
     return requireRecord(service, 'service');
+  });
+}
+
+/** A service with appointments is deactivated instead, so that they keep their record. */
+export function removeService(
+  context: ServerContext,
+  serviceId: string,
+): Promise<ServiceRemoval> {
+  return runScheduleTransaction(context, async (transaction, now) => {
+    const [appointment] = await transaction
+      .select({ id: appointments.id })
+      .from(appointments)
+      .where(eq(appointments.serviceId, serviceId))
+      .limit(1);
+    if (appointment) {
+      await transaction
+        .update(services)
+        .set({ active: false, updatedAt: now })
+        .where(eq(services.id, serviceId));
+      return { outcome: 'deactivated' };
+    }
+    await transaction.delete(services).where(eq(services.id, serviceId));
+    return { outcome: 'deleted' };
   });
 }

@@ -7,17 +7,12 @@ import {
   getLocalDate,
   getWeekday,
 } from '@featherline/contract/time/localTime';
+import { filterOverlapping, type Interval, overlapsAny } from './intervals';
 
 // Every current UTC offset is a multiple of 15 minutes, so the epoch grid is the local grid.
 const GRID_MS = 15 * MINUTE_MS;
 export const BUFFER_MS = 10 * MINUTE_MS;
 const MINIMUM_NOTICE_MS = 2 * HOUR_MS;
-
-/** A half-open range of epoch milliseconds. */
-export interface Interval {
-  start: number;
-  end: number;
-}
 
 export interface WorkingHours {
   weeklyHours: Shift[];
@@ -44,26 +39,6 @@ export interface AvailabilityInput {
 export interface DayAvailability {
   date: string;
   startTimes: number[];
-}
-
-export function overlapsAny(
-  intervals: Interval[],
-  start: number,
-  end: number,
-): boolean {
-  return intervals.some(
-    interval => interval.start < end && start < interval.end,
-  );
-}
-
-function filterOverlapping(
-  intervals: Interval[],
-  start: number,
-  end: number,
-): Interval[] {
-  return intervals.filter(
-    interval => interval.start < end && start < interval.end,
-  );
 }
 
 export function getShiftIntervals(

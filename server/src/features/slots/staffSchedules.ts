@@ -1,6 +1,7 @@
-import { and, eq, gt, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineQuery, type Executor } from '../../db/connection';
+import { convertToEpochMs } from '../../db/expressions';
 import { appointments } from '../../db/schema/appointments';
 import {
   staffMembers,
@@ -8,7 +9,8 @@ import {
   timeOffPeriods,
 } from '../../db/schema/studio';
 import { blocksRange, isBooked } from '../appointments/statusConditions';
-import type { Interval, StaffSchedule } from './availability';
+import type { StaffSchedule } from './availability';
+import type { Interval } from './intervals';
 
 export interface ScheduleFilter {
   serviceId: string;
@@ -27,7 +29,7 @@ type EpochPair = [start: number, end: number];
 
 // One JSON array of numbers parses several times faster than a row of timestamps per interval.
 function aggregateEpochPairs(start: PgColumn, end: PgColumn): SQL {
-  return sql`coalesce(array_to_json(array_agg(array[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[])), '[]')`;
+  return sql`coalesce(array_to_json(array_agg(array[${convertToEpochMs(start)}, ${convertToEpochMs(end)}]::bigint[])), '[]')`;
 }
 
 function convertToIntervals(pairs: EpochPair[]): Interval[] {

@@ -1,17 +1,15 @@
 import { createListSchema, idParamsSchema } from '@featherline/contract/common';
 import {
   createStaffMemberSchema,
+  staffAccessSchema,
   staffMemberSchema,
   updateStaffMemberSchema,
 } from '@featherline/contract/staffMembers';
 import type { ServerContext } from '../../context';
 import type { Server } from '../../http/server';
 import { requireAdmin } from '../auth/access';
-import {
-  createStaffMember,
-  listStaffMembers,
-  updateStaffMember,
-} from './staffMembers';
+import { createStaffMember, updateStaffMember } from './staffChanges';
+import { listStaffMembers } from './staffMembers';
 
 export function registerStaffMemberRoutes(
   server: Server,
@@ -36,6 +34,19 @@ export function registerStaffMemberRoutes(
       const staffMember = await createStaffMember(context, request.body);
       return reply.code(201).send(staffMember);
     },
+  );
+
+  server.patch(
+    '/staff/members/:id/access',
+    {
+      onRequest: requireAdmin,
+      schema: {
+        params: idParamsSchema,
+        body: staffAccessSchema,
+        response: { 200: staffMemberSchema },
+      },
+    },
+    request => updateStaffMember(context, request.params.id, request.body),
   );
 
   server.patch(

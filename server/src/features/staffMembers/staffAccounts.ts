@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/connection';
 import { getOnlyRow } from '../../db/rows';
-import { users } from '../../db/schema/accounts';
+import { type UserRow, users } from '../../db/schema/accounts';
 import { staffMembers } from '../../db/schema/studio';
 
 /** Returns the account that signs in with `email`, and creates an unclaimed one if none exists. */
@@ -8,7 +8,7 @@ export async function upsertStaffAccount(
   transaction: Transaction,
   email: string,
   now: Date,
-): Promise<typeof users.$inferSelect> {
+): Promise<UserRow> {
   const rows = await transaction
     .insert(users)
     .values({ email, createdAt: now })

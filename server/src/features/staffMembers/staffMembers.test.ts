@@ -6,6 +6,7 @@ import {
   createStaffMember,
   signInAdmin,
 } from '../../../test/factories';
+import { listItems } from '../../../test/responses';
 import { signInWithCode } from '../../../test/signIn';
 
 let admin, service;
@@ -97,4 +98,41 @@ test('an update replaces the services', async () => {
   });
 
   expect(response.json().serviceIds).toEqual([lashLift.id]);
+});
+
+test('deactivation removes staff access at once', async () => {
+  const staffMember = await createStaffMember(service);
+
+  await admin.patch(`/staff/members/${staffMember.id}/access`, {
+    active: false,
+  });
+
+  expect((await staffMember.user.get('/staff/members')).statusCode).toBe(403);
+});
+
+test.each(['active', 'isAdmin'])(
+  'the last admin cannot have %s turned off',
+  async field => {
+    const [adminMember] = await listItems(admin, '/staff/members');
+
+    expect(
+      (
+        await admin.patch(`/staff/members/${adminMember.id}/access`, {
+          [field]: false,
+        })
+      ).json().code,
+    ).toBe('last_admin');
+  },
+);
+
+test('staff cannot make themselves an admin through an update', async () => {
+  const staffMember = await createStaffMember(service);
+
+  expect(
+    (
+      await staffMember.user.patch(`/staff/members/${staffMember.id}`, {
+        isAdmin: true,
+      })
+    ).json().isAdmin,
+  ).toBe(false);
 });

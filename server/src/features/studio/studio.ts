@@ -9,6 +9,7 @@ import {
   studios,
 } from '../../db/schema/studio';
 import { parsePhoneNumber } from '../auth/identifiers';
+import { listTimeOff } from '../schedule/timeOff';
 import { mergeShifts } from './openingHours';
 import { getStudioSettings } from './settings';
 
@@ -31,17 +32,20 @@ const selectActiveStaffHours = defineQuery(db =>
 
 export async function getStudio({
   db,
+  clock,
   smsSender,
 }: ServerContext): Promise<Studio> {
-  const [settings, activeStaff] = await Promise.all([
+  const [settings, activeStaff, timeOff] = await Promise.all([
     getStudioSettings(db),
     selectActiveStaffHours(db).execute(),
+    listTimeOff(db, clock.getTime()),
   ]);
   return {
     ...settings,
     openingHours: mergeShifts(
       activeStaff.flatMap(staffMember => staffMember.weeklyHours),
     ),
+    closures: timeOff.filter(period => period.staffId === null),
     bookingOpen: activeStaff.some(
       staffMember =>
         staffMember.activeServiceCount > 0 &&

@@ -37,6 +37,7 @@ CREATE TABLE "users" (
 	"email" text,
 	"sign_in_phone" text,
 	"phone" text,
+	"search_text" text GENERATED ALWAYS AS (trim(fold_text(first_name || ' ' || last_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(sign_in_phone, '')))) STORED NOT NULL,
 	"birthday" date,
 	"reminders_on" boolean DEFAULT false NOT NULL,
 	"profile_complete" boolean DEFAULT false NOT NULL,
@@ -80,6 +81,8 @@ CREATE TABLE "appointments" (
 	"rescheduled" boolean DEFAULT false NOT NULL,
 	"reminder_sent_24h" boolean DEFAULT false NOT NULL,
 	"reminder_sent_2h" boolean DEFAULT false NOT NULL,
+	"schedule_conflict" boolean DEFAULT false NOT NULL,
+	"review_invite_dismissed" boolean DEFAULT false NOT NULL,
 	"rebooking_dismissed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
@@ -100,8 +103,7 @@ CREATE TABLE "staff_notes" (
 	"owner_id" uuid NOT NULL,
 	"family_member_id" uuid,
 	"person_id" uuid GENERATED ALWAYS AS (coalesce(family_member_id, owner_id)) STORED NOT NULL,
-	"text" text NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL
+	"text" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "perks" (
@@ -109,8 +111,7 @@ CREATE TABLE "perks" (
 	"tier" "tier" NOT NULL,
 	"title" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
-	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "perks_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
-	"updated_at" timestamp with time zone
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "perks_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
 );
 --> statement-breakpoint
 CREATE TABLE "points_entries" (
@@ -129,6 +130,7 @@ CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"appointment_id" uuid NOT NULL,
 	"owner_id" uuid,
+	"staff_id" uuid NOT NULL,
 	"stars" integer NOT NULL,
 	"comment" text DEFAULT '' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -212,18 +214,21 @@ ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk"
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_services" ADD CONSTRAINT "staff_services_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_services" ADD CONSTRAINT "staff_services_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_periods" ADD CONSTRAINT "time_off_periods_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "family_members_owner_index" ON "family_members" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "users_name_index" ON "users" USING btree (lower("first_name"),lower("last_name"),"id");--> statement-breakpoint
+CREATE INDEX "users_sort_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_chain_status_unique" ON "appointments" USING btree ("original_appointment_id","status") WHERE status in ('held', 'booked');--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_owner_hold_unique" ON "appointments" USING btree ("owner_id") WHERE status = 'held';--> statement-breakpoint
 CREATE INDEX "appointments_owner_index" ON "appointments" USING btree ("owner_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_start_index" ON "appointments" USING btree ("start_at");--> statement-breakpoint
 CREATE INDEX "appointments_booked_end_index" ON "appointments" USING btree ("end_at") WHERE status = 'booked';--> statement-breakpoint
+CREATE INDEX "appointments_conflict_index" ON "appointments" USING btree ("end_at") WHERE schedule_conflict;--> statement-breakpoint
 CREATE INDEX "appointments_service_index" ON "appointments" USING btree ("service_id");--> statement-breakpoint
 CREATE INDEX "appointments_family_member_index" ON "appointments" USING btree ("family_member_id") WHERE family_member_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_brow_try_on_index" ON "appointments" USING btree ("brow_try_on_id") WHERE brow_try_on_id is not null;--> statement-breakpoint

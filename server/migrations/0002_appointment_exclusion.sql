@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
---> statement-breakpoint
 -- A reschedule hold shares original_appointment_id with the appointment that it replaces, so only those two may overlap.
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_no_overlap" EXCLUDE USING gist (
   "staff_id" WITH =,

@@ -6,8 +6,8 @@ import { users } from '../../db/schema/accounts';
 import { staffMembers } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
 import { parsePhoneNumber } from '../auth/identifiers';
+import { getTier } from '../rewards/pointsRules';
 import { getPointsTotals } from '../rewards/pointsTotals';
-import { getTier } from '../rewards/tiers';
 import { getStudioSettings } from '../studio/settings';
 import { assertBirthdayNotInFuture } from './birthday';
 
@@ -41,13 +41,13 @@ export async function getUser(db: Executor, userId: string): Promise<User> {
 }
 
 export async function updateProfile(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   userId: string,
   changes: UpdateProfileRequest,
 ): Promise<User> {
-  const now = clock.getTime();
+  const { db, clock } = context;
   const studio = await getStudioSettings(db);
-  assertBirthdayNotInFuture(changes.birthday, now, studio.timeZone);
+  await assertBirthdayNotInFuture(context, changes.birthday);
 
   await db
     .update(users)
@@ -55,7 +55,7 @@ export async function updateProfile(
       ...changes,
       phone: changes.phone && parsePhoneNumber(changes.phone, studio.country),
       profileComplete: changes.firstName ? true : undefined,
-      updatedAt: now,
+      updatedAt: clock.getTime(),
     })
     .where(eq(users.id, userId));
   return getUser(db, userId);

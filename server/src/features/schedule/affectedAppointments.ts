@@ -1,0 +1,97 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import type { ScheduleChange } from '@featherline/contract/schedule';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import {
+  defineQuery,
+  type Executor,
+  type Transaction,
+} from '../../db/connection';
+import { convertToEpochMs } from '../../db/expressions';
+import { appointments } from '../../db/schema/appointments';
+import { defineAppointmentQuery } from '../appointments/appointmentDetails';
+import { blocksRange, isUpcoming } from '../appointments/statusConditions';
+import { getStaffMember } from '../staffMembers/staffMembers';
+import { getStudioSettings } from '../studio/settings';
+import { isAffectedByChanges } from './conflictRules';
+
+const selectStaffBookings = defineQuery(db =>
+  db
+    .select({
+      id: appointments.id,
+      serviceId: appointments.serviceId,
+      start: convertToEpochMs(appointments.startAt),
+      end: convertToEpochMs(appointments.endAt),
+    })
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.staffId, sql.placeholder('staffId')),
+        isUpcoming(sql.placeholder('now')),
+      ),
+    )
+    .prepare('select_staff_bookings'),
+);
+
+async function findAffectedIds(
+  db: Executor,
+  change: ScheduleChange,
+  now: Date,
+): Promise<string[]> {
+  if (change.type === 'time_off') {
+    const { staffId, start, end } = change.timeOff;
+    const rows = await db
+      .select({ id: appointments.id })
+      .from(appointments)
+      .where(
+        and(
+          isUpcoming(now),
+          blocksRange(new Date(start), new Date(end)),
+          gt(appointments.endAt, new Date(start)),
+          staffId ? eq(appointments.staffId, staffId) : undefined,
+        ),
+      );
+    return rows.map(row => row.id);
+  }
+
+  const { staffId, changes } = change;
+  const staffMember = await getStaffMember(db, staffId);
+  const { timeZone } = await getStudioSettings(db);
+  const bookings = await selectStaffBookings(db).execute({ staffId, now });
+  return bookings
+    .filter(booking =>
+      isAffectedByChanges(booking, staffMember, changes, timeZone),
+    )
+    .map(booking => booking.id);
+}
+
+const queryAppointmentsByIds = defineAppointmentQuery({
+  name: 'select_appointments_by_ids',
+  where: sql`${appointments.id} = any(${sql.placeholder('appointmentIds')})`,
+  orderBy: [appointments.startAt],
+});
+
+/** Lists the upcoming appointments that `change` would affect, and changes nothing. */
+export async function previewScheduleChange(
+  { db, clock }: ServerContext,
+  change: ScheduleChange,
+): Promise<Appointment[]> {
+  return queryAppointmentsByIds(db, {
+    appointmentIds: await findAffectedIds(db, change, clock.getTime()),
+  });
+}
+
+/** Flags the appointments that `change` affects. They stay booked. Call it before writing the change. */
+export async function flagAffectedAppointments(
+  transaction: Transaction,
+  change: ScheduleChange,
+  now: Date,
+): Promise<void> {
+  const affectedIds = await findAffectedIds(transaction, change, now);
+  if (affectedIds.length > 0) {
+    await transaction
+      .update(appointments)
+      .set({ scheduleConflict: true })
+      .where(inArray(appointments.id, affectedIds));
+  }
+}

@@ -1,0 +1,117 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import type {
+  DaySchedule,
+  DayScheduleQuery,
+  Gap,
+  TimeOff,
+} from '@featherline/contract/schedule';
+import type { StaffMember } from '@featherline/contract/staffMembers';
+import { MINUTE_MS } from '@featherline/contract/time/durations';
+import { getInstant } from '@featherline/contract/time/localTime';
+import { and, gte, inArray, lt, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { appointments } from '../../db/schema/appointments';
+import { staffMembers } from '../../db/schema/studio';
+import { defineAppointmentQuery } from '../appointments/appointmentDetails';
+import { BUFFER_MS, getShiftIntervals } from '../slots/availability';
+import {
+  type Interval,
+  parseInterval,
+  subtractIntervals,
+} from '../slots/intervals';
+import { listStaffMembers } from '../staffMembers/staffMembers';
+import { getStudioSettings } from '../studio/settings';
+import { filterTimeOff, listTimeOff } from './timeOff';
+
+const MIN_GAP_MS = 15 * MINUTE_MS;
+
+const queryDayAppointments = defineAppointmentQuery({
+  name: 'select_day_appointments',
+  where: and(
+    gte(appointments.startAt, sql.placeholder('dayStart')),
+    lt(appointments.startAt, sql.placeholder('dayEnd')),
+    inArray(appointments.status, ['booked', 'completed', 'no_show']),
+  ),
+  orderBy: [appointments.startAt, staffMembers.sequenceNumber],
+});
+
+function listGaps(
+  staffMember: StaffMember,
+  shifts: Interval[],
+  dayAppointments: Appointment[],
+  timeOff: TimeOff[],
+): Gap[] {
+  const busyIntervals = dayAppointments
+    .filter(
+      ({ staffId, status }) =>
+        staffId === staffMember.id && status !== 'no_show',
+    )
+    .map(({ start, end }) => ({
+      start: Date.parse(start),
+      end: Date.parse(end) + BUFFER_MS,
+    }));
+
+  return subtractIntervals(shifts, [
+    ...busyIntervals,
+    ...filterTimeOff(timeOff, staffMember.id).map(parseInterval),
+  ])
+    .filter(({ start, end }) => end - start >= MIN_GAP_MS)
+    .map(({ start, end }) => ({
+      staffId: staffMember.id,
+      staffName: staffMember.displayName,
+      start: new Date(start).toISOString(),
+      end: new Date(end).toISOString(),
+    }));
+}
+
+function summarizeAppointments(
+  dayAppointments: Appointment[],
+): DaySchedule['summary'] {
+  return {
+    bookingCount: dayAppointments.length,
+    completedCents: dayAppointments
+      .filter(({ status }) => status === 'completed')
+      .reduce((total, { priceCents }) => total + priceCents, 0),
+    noShowCount: dayAppointments.filter(({ status }) => status === 'no_show')
+      .length,
+  };
+}
+
+export async function getDaySchedule(
+  db: Database,
+  { date, staffId }: DayScheduleQuery,
+): Promise<DaySchedule> {
+  const { timeZone } = await getStudioSettings(db);
+  const dayStart = new Date(getInstant(date, '00:00', timeZone));
+  const dayEnd = new Date(getInstant(date, '24:00', timeZone));
+  const [allAppointments, team, laterTimeOff] = await Promise.all([
+    queryDayAppointments(db, { dayStart, dayEnd }),
+    listStaffMembers(db),
+    listTimeOff(db, dayStart),
+  ]);
+
+  const dayAppointments = allAppointments.filter(
+    appointment => !staffId || appointment.staffId === staffId,
+  );
+  const timeOff = laterTimeOff.filter(
+    period => new Date(period.start) < dayEnd,
+  );
+  return {
+    appointments: dayAppointments,
+    summary: summarizeAppointments(dayAppointments),
+    timeOff: staffId ? filterTimeOff(timeOff, staffId) : timeOff,
+    gaps: team
+      .filter(
+        staffMember =>
+          staffMember.active && (!staffId || staffMember.id === staffId),
+      )
+      .flatMap(staffMember =>
+        listGaps(
+          staffMember,
+          getShiftIntervals(staffMember, date, timeZone),
+          dayAppointments,
+          timeOff,
+        ),
+      ),
+  };
+}

@@ -1,0 +1,104 @@
+import type { StaffChanges } from '@featherline/contract/schedule';
+import type {
+  CreateStaffMemberRequest,
+  StaffMember,
+} from '@featherline/contract/staffMembers';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { services, staffMembers, staffServices } from '../../db/schema/studio';
+import { ApiError } from '../../http/ApiError';
+import { flagAffectedAppointments } from '../schedule/affectedAppointments';
+import { runScheduleTransaction } from '../slots/scheduleTransaction';
+import { upsertStaffAccount } from './staffAccounts';
+import { getStaffMember } from './staffMembers';
+
+async function replaceServices(
+  transaction: Transaction,
+  staffId: string,
+  serviceIds: string[],
+): Promise<void> {
+  const uniqueIds = [...new Set(serviceIds)];
+  if (
+    (await transaction.$count(services, inArray(services.id, uniqueIds))) <
+    uniqueIds.length
+  ) {
+    throw new ApiError(
+      'invalid_input',
+      'One of these services no longer exists',
+      { field: 'serviceIds' },
+    );
+  }
+  await transaction
+    .delete(staffServices)
+    .where(eq(staffServices.staffId, staffId));
+  if (uniqueIds.length > 0) {
+    await transaction
+      .insert(staffServices)
+      .values(uniqueIds.map(serviceId => ({ staffId, serviceId })));
+  }
+}
+
+export function createStaffMember(
+  context: ServerContext,
+  { email, serviceIds = [], ...details }: CreateStaffMemberRequest,
+): Promise<StaffMember> {
+  return runScheduleTransaction(context, async (transaction, now) => {
+    const user = await upsertStaffAccount(transaction, email, now);
+    const [staffMember] = await transaction
+      .insert(staffMembers)
+      .values({ ...details, userId: user.id })
+      .onConflictDoNothing()
+      .returning({ id: staffMembers.id });
+    if (!staffMember) {
+      throw new ApiError(
+        'staff_member_exists',
+        'Someone on the team already has this e-mail address',
+        { field: 'email' },
+      );
+    }
+    await replaceServices(transaction, staffMember.id, serviceIds);
+    return getStaffMember(transaction, staffMember.id);
+  });
+}
+
+async function assertAdminRemains(transaction: Transaction): Promise<void> {
+  if (
+    (await transaction.$count(
+      staffMembers,
+      and(staffMembers.active, staffMembers.isAdmin),
+    )) === 0
+  ) {
+    throw new ApiError(
+      'last_admin',
+      'The studio needs an admin. Make someone else an admin first.',
+    );
+  }
+}
+
+export function updateStaffMember(
+  context: ServerContext,
+  staffId: string,
+  changes: StaffChanges,
+): Promise<StaffMember> {
+  return runScheduleTransaction(context, async (transaction, now) => {
+    await flagAffectedAppointments(
+      transaction,
+      { type: 'staff_member', staffId, changes },
+      now,
+    );
+
+    const { serviceIds, ...columnChanges } = changes;
+    await transaction
+      .update(staffMembers)
+      .set({ ...columnChanges, updatedAt: now })
+      .where(eq(staffMembers.id, staffId));
+    if (serviceIds) {
+      await replaceServices(transaction, staffId, serviceIds);
+    }
+    if (changes.active === false || changes.isAdmin === false) {
+      await assertAdminRemains(transaction);
+    }
+    return getStaffMember(transaction, staffId);
+  });
+}
