@@ -58,6 +58,8 @@ export function buildService(values) {
     description: '',
     preparation: '',
     aftercare: '',
+    rebookIntervalDays: null,
+    requiresPatchTest: false,
     ...values,
   };
 }
@@ -94,6 +96,8 @@ export function buildAppointment({
     cancelledBy: null,
     lateCancellation: false,
     rescheduled: false,
+    reminders: [],
+    patchTestStatus: 'not_required',
     review: null,
     browTryOn: null,
     createdAt: START_TIME,

@@ -6,6 +6,8 @@ import {
   instantSchema,
   pageQuerySchema,
 } from './common';
+import { reminderSchema } from './notifications';
+import { patchTestStatusSchema } from './patchTests';
 import { reviewSchema } from './reviews';
 import { slotsQuerySchema } from './slots';
 
@@ -58,6 +60,9 @@ export const appointmentSchema = z.object({
   lateCancellation: z.boolean(),
   /** Whether a reschedule replaced this appointment. */
   rescheduled: z.boolean(),
+  /** Empty unless the appointment is booked and the account has reminders on. */
+  reminders: z.array(reminderSchema),
+  patchTestStatus: patchTestStatusSchema,
   review: reviewSchema.nullable(),
   browTryOn: browTryOnSchema.nullable(),
   createdAt: instantSchema,

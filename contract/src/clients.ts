@@ -10,6 +10,7 @@ import {
   phoneSchema,
 } from './common';
 import { RELATIONS } from './familyMembers';
+import { patchTestSchema } from './patchTests';
 import { tierSchema, userSchema } from './users';
 
 export const STAFF_NOTE_MAX_LENGTH = 2000;
@@ -30,6 +31,8 @@ const clientPersonSchema = z.object({
   relation: z.enum(RELATIONS).nullable(),
   birthday: dateSchema.nullable(),
   staffNote: z.string(),
+  /** Newest first. */
+  patchTests: z.array(patchTestSchema),
 });
 export type ClientPerson = z.infer<typeof clientPersonSchema>;
 

@@ -7,6 +7,7 @@ import {
   instantSchema,
 } from './common';
 import { staffAccessSchema, updateStaffMemberSchema } from './staffMembers';
+import { waitlistEntrySchema } from './waitlist';
 
 export const TIME_OFF_REASON_MAX_LENGTH = 100;
 
@@ -74,6 +75,7 @@ export const dayScheduleSchema = z.object({
   appointments: z.array(appointmentSchema),
   gaps: z.array(gapSchema),
   timeOff: z.array(timeOffSchema),
+  waitlist: z.array(waitlistEntrySchema),
   summary: z.object({
     bookingCount: z.int(),
     completedCents: z.int(),

@@ -3,6 +3,7 @@ import { browShapeIdSchema } from './browTryOns';
 import { createNameSchema, createTextSchema, idSchema } from './common';
 
 export const SERVICE_TEXT_MAX_LENGTH = 1000;
+export const MAX_REBOOK_INTERVAL_DAYS = 365;
 const MIN_DURATION_MINUTES = 5;
 const MAX_DURATION_MINUTES = 480;
 const MAX_PRICE_DOLLARS = 10_000;
@@ -30,6 +31,12 @@ export const serviceDetailsSchema = z.object({
   description: createTextSchema('Description', SERVICE_TEXT_MAX_LENGTH),
   preparation: createTextSchema('Preparation', SERVICE_TEXT_MAX_LENGTH),
   aftercare: createTextSchema('Aftercare', SERVICE_TEXT_MAX_LENGTH),
+  rebookIntervalDays: z
+    .int(`Enter between 1 and ${MAX_REBOOK_INTERVAL_DAYS} days`)
+    .min(1)
+    .max(MAX_REBOOK_INTERVAL_DAYS)
+    .nullable(),
+  requiresPatchTest: z.boolean(),
 });
 
 export const serviceSchema = serviceDetailsSchema.extend({ id: idSchema });

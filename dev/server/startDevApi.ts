@@ -3,10 +3,14 @@ import cors from '@fastify/cors';
 import type { ServerContext } from '../../server/src/context';
 import type { Database } from '../../server/src/db/connection';
 import { createSmtpEmailSender } from '../../server/src/gateways/emailSender';
+import { createDatabasePushGateway } from '../../server/src/gateways/pushGateway';
 import { createServer } from '../../server/src/http/createServer';
+import { startScheduler } from '../../server/src/jobs/startScheduler';
+import { tasks } from '../../server/src/jobs/tasks';
 import { createLogger } from '../../server/src/logger';
 import type { AdjustableClock } from './AdjustableClock';
 import { registerDevRoutes } from './devRoutes';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSmsSender } from './FakeSmsSender';
 import type { Outbox } from './Outbox';
 import { startSmtpListener } from './smtpListener';
@@ -27,6 +31,7 @@ interface DevApiOptions {
 export interface DevApi {
   port: number;
   context: ServerContext;
+  /** Moves the clock, then runs every scheduled task. */
   setTime(time: Date): Promise<void>;
   close(): Promise<void>;
 }
@@ -54,11 +59,24 @@ export async function startDevApi({
     smsSender: new FakeSmsSender(({ to, text }) =>
       outbox.addEntry({ channel: 'sms', to, subject: text, text: '' }),
     ),
+    pushGateway: new FakePushGateway(
+      createDatabasePushGateway(db, clock),
+      ({ token, payload }) =>
+        outbox.addEntry({
+          channel: 'push',
+          to: `device ${token.slice(0, 8)}`,
+          subject: payload.title,
+          text: payload.body,
+        }),
+    ),
     config: { authSecret: DEV_AUTH_SECRET, trustProxy },
   };
 
   async function setTime(time: Date): Promise<void> {
     clock.setTime(time);
+    for (const runTask of Object.values(tasks)) {
+      await runTask(context);
+    }
   }
 
   const server = createServer(context);
@@ -76,13 +94,14 @@ export async function startDevApi({
     registerDevRoutes(scope, { outbox, clock, setTime }),
   );
   await server.listen({ host, port });
+  const scheduler = await startScheduler(context);
 
   return {
     port: (server.server.address() as AddressInfo).port,
     context,
     setTime,
     async close() {
-      await server.close();
+      await Promise.all([server.close(), scheduler.stop()]);
       await smtpListener.close();
     },
   };

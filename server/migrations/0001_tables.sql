@@ -1,6 +1,8 @@
 CREATE TYPE "public"."relation" AS ENUM('child', 'partner', 'parent', 'other');--> statement-breakpoint
 CREATE TYPE "public"."actor" AS ENUM('client', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('held', 'booked', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
+CREATE TYPE "public"."message_channel" AS ENUM('email', 'push');--> statement-breakpoint
+CREATE TYPE "public"."patch_test_result" AS ENUM('passed', 'reaction');--> statement-breakpoint
 CREATE TYPE "public"."points_reason" AS ENUM('visit', 'review', 'birthday', 'redeem', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('Bronze', 'Silver', 'Gold');--> statement-breakpoint
 CREATE TYPE "public"."service_category" AS ENUM('brow', 'lash');--> statement-breakpoint
@@ -96,6 +98,48 @@ CREATE TABLE "brow_try_ons" (
 	"face_shape" text NOT NULL,
 	"recommended_service_id" uuid,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"push_token" text PRIMARY KEY NOT NULL,
+	"token_id" uuid NOT NULL,
+	CONSTRAINT "devices_token_id_unique" UNIQUE("token_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pushes" (
+	"push_token" text NOT NULL,
+	"id" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"appointment_id" uuid GENERATED ALWAYS AS ((target ->> 'appointmentId')::uuid) STORED,
+	"acknowledged" boolean DEFAULT false NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "pushes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pushes_push_token_id_pk" PRIMARY KEY("push_token","id")
+);
+--> statement-breakpoint
+CREATE TABLE "queued_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel" "message_channel" NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"client_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "queued_messages_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"next_attempt_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "patch_tests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"family_member_id" uuid,
+	"person_id" uuid GENERATED ALWAYS AS (coalesce(family_member_id, owner_id)) STORED NOT NULL,
+	"tested_at" timestamp with time zone NOT NULL,
+	"valid_until" timestamp with time zone NOT NULL,
+	"result" "patch_test_result" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "staff_notes" (
@@ -199,6 +243,18 @@ CREATE TABLE "time_off_periods" (
 	CONSTRAINT "time_off_periods_order" CHECK ("time_off_periods"."start_at" < "time_off_periods"."end_at")
 );
 --> statement-breakpoint
+CREATE TABLE "waitlist_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"family_member_id" uuid,
+	"person_id" uuid GENERATED ALWAYS AS (coalesce(family_member_id, owner_id)) STORED NOT NULL,
+	"service_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"date" date NOT NULL,
+	"known_starts" jsonb NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "waitlist_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_members" ADD CONSTRAINT "family_members_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -208,6 +264,12 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_staff_id_staff_members_i
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_brow_try_on_id_brow_try_ons_id_fk" FOREIGN KEY ("brow_try_on_id") REFERENCES "public"."brow_try_ons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_recommended_service_id_services_id_fk" FOREIGN KEY ("recommended_service_id") REFERENCES "public"."services"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_token_id_auth_tokens_id_fk" FOREIGN KEY ("token_id") REFERENCES "public"."auth_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_push_token_devices_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."devices"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_messages" ADD CONSTRAINT "queued_messages_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_messages" ADD CONSTRAINT "queued_messages_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patch_tests" ADD CONSTRAINT "patch_tests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patch_tests" ADD CONSTRAINT "patch_tests_family_member_id_family_members_id_fk" FOREIGN KEY ("family_member_id") REFERENCES "public"."family_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_family_member_id_family_members_id_fk" FOREIGN KEY ("family_member_id") REFERENCES "public"."family_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +281,10 @@ ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" F
 ALTER TABLE "staff_services" ADD CONSTRAINT "staff_services_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_services" ADD CONSTRAINT "staff_services_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_periods" ADD CONSTRAINT "time_off_periods_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_family_member_id_family_members_id_fk" FOREIGN KEY ("family_member_id") REFERENCES "public"."family_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "family_members_owner_index" ON "family_members" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "users_sort_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
@@ -233,6 +299,10 @@ CREATE INDEX "appointments_service_index" ON "appointments" USING btree ("servic
 CREATE INDEX "appointments_family_member_index" ON "appointments" USING btree ("family_member_id") WHERE family_member_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_brow_try_on_index" ON "appointments" USING btree ("brow_try_on_id") WHERE brow_try_on_id is not null;--> statement-breakpoint
 CREATE INDEX "brow_try_ons_user_index" ON "brow_try_ons" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pushes_appointment_index" ON "pushes" USING btree ("appointment_id");--> statement-breakpoint
+CREATE INDEX "queued_messages_recipient_index" ON "queued_messages" USING btree ("recipient_id","channel","sequence_number");--> statement-breakpoint
+CREATE INDEX "patch_tests_person_index" ON "patch_tests" USING btree ("person_id","tested_at");--> statement-breakpoint
+CREATE INDEX "patch_tests_owner_index" ON "patch_tests" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_notes_person_unique" ON "staff_notes" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "staff_notes_owner_index" ON "staff_notes" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_index" ON "points_entries" USING btree ("user_id","sequence_number");--> statement-breakpoint
@@ -241,4 +311,6 @@ CREATE UNIQUE INDEX "points_entries_award_unique" ON "points_entries" USING btre
 CREATE UNIQUE INDEX "points_entries_birthday_unique" ON "points_entries" USING btree ("user_id","birthday_year") WHERE birthday_year is not null;--> statement-breakpoint
 CREATE INDEX "reviews_owner_index" ON "reviews" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reviews_created_index" ON "reviews" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "time_off_periods_end_index" ON "time_off_periods" USING btree ("end_at");
+CREATE INDEX "time_off_periods_end_index" ON "time_off_periods" USING btree ("end_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "waitlist_entries_unique" ON "waitlist_entries" USING btree ("date","person_id","service_id");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_owner_index" ON "waitlist_entries" USING btree ("owner_id");

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './db/connection';
 import type { EmailSender } from './gateways/emailSender';
+import type { PushGateway } from './gateways/pushGateway';
 import type { SmsSender } from './gateways/smsSender';
 
 export interface ServerConfig {
@@ -17,5 +18,6 @@ export interface ServerContext {
   emailSender: EmailSender;
   /** Null turns phone sign-in off. */
   smsSender: SmsSender | null;
+  pushGateway: PushGateway;
   config: ServerConfig;
 }

@@ -4,8 +4,10 @@ import type { ServerContext } from './context';
 import { connectDatabase } from './db/connection';
 import { environmentSchema } from './environment';
 import { createSmtpEmailSender } from './gateways/emailSender';
+import { createDatabasePushGateway } from './gateways/pushGateway';
 import { createWebhookSmsSender } from './gateways/smsSender';
 import { createServer } from './http/createServer';
+import { startScheduler } from './jobs/startScheduler';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrate';
 import { parseSettings, runEntryPoint, StartupError } from './startup';
@@ -32,6 +34,7 @@ await runEntryPoint(async () => {
           environment.SMS_WEBHOOK_TOKEN,
         )
       : null,
+    pushGateway: createDatabasePushGateway(db, systemClock),
     config: {
       authSecret: environment.AUTH_SECRET,
       trustProxy: environment.TRUST_PROXY,
@@ -47,11 +50,13 @@ await runEntryPoint(async () => {
       );
     });
 
+  const scheduler = await startScheduler(context);
+
   closeWithGrace(
     { delay: SHUTDOWN_TIMEOUT_MS, logger },
     async ({ signal, err }) => {
       logger.info({ signal, err }, 'Shutting down');
-      await server.close();
+      await Promise.all([server.close(), scheduler.stop()]);
       await db.$client.end();
     },
   );

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { MIGRATION_LOCK_KEY } from './db/advisoryLocks';
 import { type Database, runTransaction } from './db/connection';
 import { StartupError } from './startup';
@@ -26,5 +27,6 @@ export async function migrateDatabase(db: Database): Promise<void> {
       sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_KEY})`,
     );
     await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrateJobQueue({ pgPool: db.$client });
   });
 }

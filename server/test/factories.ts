@@ -8,6 +8,7 @@ import {
   timeOffPeriods,
 } from '../src/db/schema/studio';
 import { issueToken } from '../src/features/auth/tokens';
+import { readSuccessBody } from './responses';
 import { parseStudioTime } from './studioTime';
 import { ADMIN_EMAIL, context, createCaller, db } from './testServer';
 
@@ -32,6 +33,10 @@ export async function createClient(values) {
     })
     .returning();
   return signInUser(user);
+}
+
+export async function registerDevice(caller) {
+  return readSuccessBody(await caller.post('/devices')).pushToken;
 }
 
 export async function signInAdmin() {

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/database';
+import { FakePushGateway } from '../../dev/server/FakePushGateway';
 import { FakeSmsSender } from '../../dev/server/FakeSmsSender';
 import { connectDatabase } from '../src/db/connection';
 import { createStudio } from '../src/features/studio/createStudio';
+import { createDatabasePushGateway } from '../src/gateways/pushGateway';
 import { createServer } from '../src/http/createServer';
+import { tasks } from '../src/jobs/tasks';
 import { createLogger } from '../src/logger';
 import { FakeClock } from './FakeClock';
 import { FakeEmailSender } from './FakeEmailSender';
@@ -59,6 +62,9 @@ beforeEach(async () => {
   context.clock = new FakeClock(parseStudioTime('2027-01-04 08:00'));
   context.emailSender = new FakeEmailSender();
   context.smsSender = new FakeSmsSender();
+  context.pushGateway = new FakePushGateway(
+    createDatabasePushGateway(db, context.clock),
+  );
   logLines.length = 0;
 
   await deleteAllRows();
@@ -80,6 +86,13 @@ afterAll(async () => {
   await db.$client.end();
   await dropDatabase(databaseName);
 });
+
+/** Runs what the scheduler runs each minute. */
+export async function runTasks() {
+  for (const runTask of Object.values(tasks)) {
+    await runTask(context);
+  }
+}
 
 /** Returns request methods that send `token`, or no token when it is omitted. */
 export function createCaller(token) {

@@ -10,6 +10,8 @@ import {
 import { registerStaffClientRoutes } from '../features/clients/routes';
 import { registerFamilyRoutes } from '../features/family/routes';
 import { registerHealthRoute } from '../features/health/routes';
+import { registerNotificationRoutes } from '../features/notifications/routes';
+import { registerPatchTestRoutes } from '../features/patchTests/routes';
 import {
   registerReviewRoutes,
   registerStaffReviewRoutes,
@@ -32,6 +34,8 @@ import {
   registerStaffStudioRoutes,
   registerStudioRoutes,
 } from '../features/studio/routes';
+import { registerSuggestionRoutes } from '../features/suggestions/routes';
+import { registerWaitlistRoutes } from '../features/waitlist/routes';
 import { limitRequestRate } from './rateLimit';
 import type { Server } from './server';
 
@@ -45,15 +49,19 @@ function registerClientRoutes(server: Server, context: ServerContext): void {
   registerAppointmentRoutes(server, context);
   registerAccountRoutes(server, context);
   registerFamilyRoutes(server, context);
+  registerNotificationRoutes(server, context);
   registerReviewRoutes(server, context);
   registerRewardsRoutes(server, context);
   registerServiceRoutes(server, context);
   registerSignOutRoute(server, context);
   registerSlotRoutes(server, context);
+  registerSuggestionRoutes(server, context);
+  registerWaitlistRoutes(server, context);
 }
 
 function registerStaffRoutes(server: Server, context: ServerContext): void {
   registerStaffAppointmentRoutes(server, context);
+  registerPatchTestRoutes(server, context);
   registerScheduleRoutes(server, context);
   registerStaffClientRoutes(server, context);
   registerStaffMemberRoutes(server, context);

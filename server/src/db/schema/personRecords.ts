@@ -1,5 +1,14 @@
+import { PATCH_TEST_RESULTS } from '@featherline/contract/patchTests';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { familyMembers, users } from './accounts';
 
 /** The columns of a record about one person: the account holder or one of their family members. */
@@ -26,5 +35,25 @@ export const staffNotes = pgTable(
   table => [
     uniqueIndex('staff_notes_person_unique').on(table.personId),
     index('staff_notes_owner_index').on(table.ownerId),
+  ],
+);
+
+export const patchTestResultEnum = pgEnum(
+  'patch_test_result',
+  PATCH_TEST_RESULTS,
+);
+
+export const patchTests = pgTable(
+  'patch_tests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...personColumns,
+    testedAt: timestamp({ withTimezone: true }).notNull(),
+    validUntil: timestamp({ withTimezone: true }).notNull(),
+    result: patchTestResultEnum().notNull(),
+  },
+  table => [
+    index('patch_tests_person_index').on(table.personId, table.testedAt),
+    index('patch_tests_owner_index').on(table.ownerId),
   ],
 );

@@ -7,6 +7,7 @@ import { ApiError } from '../../http/ApiError';
 import { cancelAppointment } from '../appointments/cancellation';
 import { deleteAccountHold } from '../appointments/holds';
 import { isBooked } from '../appointments/statusConditions';
+import { deleteMessagesAboutClient } from '../notifications/pushes';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 
 /**
@@ -30,6 +31,7 @@ export function deleteAccount(
       );
     }
     await deleteAccountHold(transaction, userId);
+    await deleteMessagesAboutClient(transaction, userId);
 
     const isOwnAppointment = eq(appointments.ownerId, userId);
     const futureAppointments = await transaction

@@ -5,9 +5,11 @@ import { defineQuery, type Executor } from '../../db/connection';
 import { familyMembers, users } from '../../db/schema/accounts';
 import { appointments, browTryOns } from '../../db/schema/appointments';
 import { reviews } from '../../db/schema/rewards';
-import { services, staffMembers } from '../../db/schema/studio';
+import { services, staffMembers, studios } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
 import { personName } from '../family/personName';
+import { buildReminders } from '../notifications/reminderRules';
+import { patchTestStatus } from '../patchTests/patchTestConditions';
 import { serializeReview } from '../reviews/serializeReview';
 import { getFreeCancellationDeadline } from './rules';
 import { isHeld } from './statusConditions';
@@ -42,6 +44,9 @@ export function defineAppointmentQuery({
         staffName: staffMembers.displayName,
         preparation: services.preparation,
         aftercare: services.aftercare,
+        patchTestStatus,
+        remindersOn: users.remindersOn,
+        timeZone: sql<string>`(select ${studios.timeZone} from ${studios})`,
       })
       .from(appointments)
       .innerJoin(staffMembers, eq(staffMembers.id, appointments.staffId))
@@ -60,23 +65,35 @@ export function defineAppointmentQuery({
 
   return async (db, placeholderValues) => {
     const rows = await selectAppointments(db).execute(placeholderValues);
-    return rows.map(({ appointment, review, browTryOn, ...joinedFields }) => ({
-      ...appointment,
-      ...joinedFields,
-      start: appointment.startAt.toISOString(),
-      end: appointment.endAt.toISOString(),
-      holdExpiresAt: appointment.holdExpiresAt?.toISOString() ?? null,
-      freeCancellationUntil: getFreeCancellationDeadline(
-        appointment.startAt,
-      ).toISOString(),
-      cancelledAt: appointment.cancelledAt?.toISOString() ?? null,
-      createdAt: appointment.createdAt.toISOString(),
-      review: review && serializeReview(review),
-      browTryOn: browTryOn && {
-        ...browTryOn,
-        createdAt: browTryOn.createdAt.toISOString(),
-      },
-    }));
+    return rows.map(
+      ({
+        appointment,
+        review,
+        browTryOn,
+        remindersOn,
+        timeZone,
+        ...joinedFields
+      }) => ({
+        ...appointment,
+        ...joinedFields,
+        start: appointment.startAt.toISOString(),
+        end: appointment.endAt.toISOString(),
+        holdExpiresAt: appointment.holdExpiresAt?.toISOString() ?? null,
+        freeCancellationUntil: getFreeCancellationDeadline(
+          appointment.startAt,
+        ).toISOString(),
+        cancelledAt: appointment.cancelledAt?.toISOString() ?? null,
+        createdAt: appointment.createdAt.toISOString(),
+        reminders: remindersOn
+          ? buildReminders({ ...appointment, ...joinedFields }, timeZone)
+          : [],
+        review: review && serializeReview(review),
+        browTryOn: browTryOn && {
+          ...browTryOn,
+          createdAt: browTryOn.createdAt.toISOString(),
+        },
+      }),
+    );
   };
 }
 

@@ -10,6 +10,7 @@ import {
   getOwnAppointmentRow,
   markCancelled,
 } from './appointmentRows';
+import { publishAppointmentChange } from './publishChange';
 import { assertBooked, assertClientCanChange } from './rules';
 
 export async function cancelAppointment(
@@ -35,7 +36,7 @@ export async function cancelAppointment(
     cancelledAt: now,
     rescheduled: false,
   });
-  return getAppointment(transaction, appointment.id);
+  return publishAppointmentChange(transaction, appointment.id, { actor }, now);
 }
 
 export function cancelAsClient(

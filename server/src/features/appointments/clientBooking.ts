@@ -15,6 +15,7 @@ import {
   markHoldBooked,
 } from './appointmentRows';
 import { loadBookingSubject } from './bookingSubject';
+import { publishAppointmentChange } from './publishChange';
 import { assertClientCanChange, createSlotUnavailableError } from './rules';
 import { validateSlot } from './slotValidation';
 
@@ -57,7 +58,12 @@ export function confirmHold(
     await revalidateHold(transaction, ownerId, hold, now);
 
     await markHoldBooked(transaction, holdId, notes, now);
-    return getAppointment(transaction, holdId);
+    return publishAppointmentChange(
+      transaction,
+      holdId,
+      { actor: 'client' },
+      now,
+    );
   });
 }
 
@@ -97,6 +103,11 @@ export function rescheduleAppointment(
       rescheduled: true,
     });
     await markHoldBooked(transaction, holdId, notes, now);
-    return getAppointment(transaction, holdId);
+    return publishAppointmentChange(
+      transaction,
+      holdId,
+      { actor: 'client', replaced: appointment },
+      now,
+    );
   });
 }

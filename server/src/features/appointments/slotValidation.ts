@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@featherline/contract/time/durations';
 import type { Transaction } from '../../db/connection';
+import { assertNoPatchTestReaction } from '../patchTests/patchTests';
 import { findFreeStaffId } from '../slots/availability';
 import { loadStaffSchedules } from '../slots/staffSchedules';
 import { getStudioSettings } from '../studio/settings';
@@ -23,13 +24,18 @@ export async function validateSlot(
   slot: RequestedSlot,
 ): Promise<string> {
   const { serviceId, durationMin, startAt, createdAt } = slot;
+  await assertNoPatchTestReaction(
+    transaction,
+    subject.familyMemberId ?? subject.ownerId,
+    serviceId,
+  );
   const { timeZone } = await getStudioSettings(transaction);
   const staffSchedules = await loadStaffSchedules(transaction, {
     serviceId,
     staffId: slot.staffId,
     from: addMilliseconds(startAt, -DAY_MS),
     until: addMilliseconds(startAt, DAY_MS),
-    now: createdAt,
+    holdsActiveAt: createdAt,
     ownerId: subject.ownerId,
     replacedAppointmentId: subject.replacedAppointment?.id,
   });

@@ -27,6 +27,7 @@ import {
   type BookingSubject,
   loadBookingSubject,
 } from './bookingSubject';
+import { publishAppointmentChange } from './publishChange';
 import {
   assertBooked,
   computeAppointmentTimes,
@@ -84,7 +85,12 @@ async function insertStaffBooking(
     },
     subject.replacedAppointment,
   );
-  return getAppointment(transaction, appointmentId);
+  return publishAppointmentChange(
+    transaction,
+    appointmentId,
+    { actor: 'staff', replaced: subject.replacedAppointment },
+    now,
+  );
 }
 
 export function bookAsStaff(

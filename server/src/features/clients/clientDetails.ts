@@ -6,6 +6,7 @@ import { users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
 import { requireRecord } from '../../http/ApiError';
 import { listFamilyMembers } from '../family/familyMembers';
+import { listPatchTests } from '../patchTests/patchTests';
 import { getTier } from '../rewards/pointsRules';
 import { getPointsTotals } from '../rewards/pointsTotals';
 import { clientColumns } from './clientSearch';
@@ -40,11 +41,12 @@ export async function getClientDetails(
   db: Database,
   clientId: string,
 ): Promise<ClientDetails> {
-  const [[row], totals, family, notes] = await Promise.all([
+  const [[row], totals, family, notes, accountPatchTests] = await Promise.all([
     selectClient(db).execute({ clientId }),
     getPointsTotals(db, clientId),
     listFamilyMembers(db, clientId),
     listStaffNotes(db, clientId),
+    listPatchTests(db, clientId),
   ]);
   const client = requireRecord(row, 'client');
 
@@ -57,6 +59,9 @@ export async function getClientDetails(
       name: formatFullName(person),
       relation: person.relation,
       birthday: person.birthday,
+      patchTests: accountPatchTests.filter(
+        patchTest => patchTest.personId === person.id,
+      ),
       staffNote: notes.find(note => note.personId === person.id)?.text ?? '',
     })),
   };

@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/connection';
 import { getOnlyRow } from '../../db/rows';
 import { familyMembers, users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
-import { staffNotes } from '../../db/schema/personRecords';
+import { patchTests, staffNotes } from '../../db/schema/personRecords';
 import { pointsEntries } from '../../db/schema/rewards';
 import { ApiError } from '../../http/ApiError';
 import { lockAccount } from '../account/lockAccount';
@@ -80,7 +80,7 @@ export async function mergeClientRecord(
 ): Promise<void> {
   await assertMergeable(transaction, recordId, accountId, now);
   await mergeStaffNotes(transaction, recordId, accountId);
-  for (const table of [appointments, familyMembers, staffNotes]) {
+  for (const table of [appointments, familyMembers, staffNotes, patchTests]) {
     await transaction
       .update(table)
       .set({ ownerId: accountId })

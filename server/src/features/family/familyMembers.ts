@@ -15,6 +15,8 @@ import {
 import { getOnlyRow } from '../../db/rows';
 import { familyMembers } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
+import { patchTests, staffNotes } from '../../db/schema/personRecords';
+import { waitlistEntries } from '../../db/schema/waitlist';
 import { ApiError, requireRecord } from '../../http/ApiError';
 import { assertBirthdayNotInFuture } from '../account/birthday';
 import { lockAccount } from '../account/lockAccount';
@@ -114,7 +116,7 @@ export async function updateFamilyMember(
   return requireRecord(familyMember, 'family member');
 }
 
-/** The row stays, so that past appointments keep the member's name. */
+/** Deletes what is recorded about the member, except the name that past appointments show. */
 export function removeFamilyMember(
   context: ServerContext,
   ownerId: string,
@@ -140,6 +142,13 @@ export function removeFamilyMember(
       );
     }
     await transaction.delete(appointments).where(and(isForMember, isHeld));
+    for (const table of [waitlistEntries, staffNotes, patchTests]) {
+      await transaction
+        .delete(table)
+        .where(
+          and(eq(table.ownerId, ownerId), eq(table.personId, familyMemberId)),
+        );
+    }
     await transaction
       .update(familyMembers)
       .set({ deleted: true, birthday: null, updatedAt: now })

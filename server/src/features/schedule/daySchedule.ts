@@ -21,6 +21,7 @@ import {
 } from '../slots/intervals';
 import { listStaffMembers } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
+import { listDayWaitlist } from '../waitlist/waitlistQueries';
 import { filterTimeOff, listTimeOff } from './timeOff';
 
 const MIN_GAP_MS = 15 * MINUTE_MS;
@@ -84,10 +85,11 @@ export async function getDaySchedule(
   const { timeZone } = await getStudioSettings(db);
   const dayStart = new Date(getInstant(date, '00:00', timeZone));
   const dayEnd = new Date(getInstant(date, '24:00', timeZone));
-  const [allAppointments, team, laterTimeOff] = await Promise.all([
+  const [allAppointments, team, laterTimeOff, waitlist] = await Promise.all([
     queryDayAppointments(db, { dayStart, dayEnd }),
     listStaffMembers(db),
     listTimeOff(db, dayStart),
+    listDayWaitlist(db, date),
   ]);
 
   const dayAppointments = allAppointments.filter(
@@ -100,6 +102,9 @@ export async function getDaySchedule(
     appointments: dayAppointments,
     summary: summarizeAppointments(dayAppointments),
     timeOff: staffId ? filterTimeOff(timeOff, staffId) : timeOff,
+    waitlist: waitlist.filter(
+      entry => !staffId || !entry.staffId || entry.staffId === staffId,
+    ),
     gaps: team
       .filter(
         staffMember =>

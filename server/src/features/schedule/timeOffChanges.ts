@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { getOnlyRow } from '../../db/rows';
 import { timeOffPeriods } from '../../db/schema/studio';
+import { requestTask } from '../../jobs/requestTask';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { getStaffMember } from '../staffMembers/staffMembers';
 import { flagAffectedAppointments } from './affectedAppointments';
@@ -50,5 +51,6 @@ export function removeTimeOff(
     await transaction
       .delete(timeOffPeriods)
       .where(eq(timeOffPeriods.id, timeOffId));
+    await requestTask(transaction, 'alert_waitlist');
   });
 }

@@ -97,27 +97,40 @@ function listFreeStarts(
   return freeStarts;
 }
 
-export function listBookableDates(now: number, timeZone: string): string[] {
-  const today = getLocalDate(now, timeZone);
-  return Array.from({ length: BOOKING_WINDOW_DAYS }, (_, dayIndex) =>
-    addDays(today, dayIndex),
+export function getLastBookableDate(now: number, timeZone: string): string {
+  return addDays(getLocalDate(now, timeZone), BOOKING_WINDOW_DAYS - 1);
+}
+
+export function isBookableDate(
+  date: string,
+  now: number,
+  timeZone: string,
+): boolean {
+  return (
+    getLocalDate(now, timeZone) <= date &&
+    date <= getLastBookableDate(now, timeZone)
   );
 }
 
-/** Lists, for each date of the booking window, the starts at which at least one staff member is free. */
+/** Lists the starts on `date` at which at least one staff member is free. */
+export function listDayStarts(
+  input: AvailabilityInput,
+  date: string,
+): number[] {
+  const freeStarts = input.staffSchedules.flatMap(schedule =>
+    listFreeStarts(input, schedule, date),
+  );
+  return [...new Set(freeStarts)].sort((first, second) => first - second);
+}
+
+/** Lists the starts of each date of the booking window. */
 export function computeAvailability(
   input: AvailabilityInput,
 ): DayAvailability[] {
-  return listBookableDates(input.now, input.timeZone).map(date => {
-    const freeStarts = input.staffSchedules.flatMap(schedule =>
-      listFreeStarts(input, schedule, date),
-    );
-    return {
-      date,
-      startTimes: [...new Set(freeStarts)].sort(
-        (first, second) => first - second,
-      ),
-    };
+  const today = getLocalDate(input.now, input.timeZone);
+  return Array.from({ length: BOOKING_WINDOW_DAYS }, (_, dayIndex) => {
+    const date = addDays(today, dayIndex);
+    return { date, startTimes: listDayStarts(input, date) };
   });
 }
 
@@ -141,7 +154,7 @@ export function findFreeStaffId(
 ): string | undefined {
   const { timeZone } = input;
   const date = getLocalDate(start, timeZone);
-  if (!listBookableDates(input.now, timeZone).includes(date)) {
+  if (!isBookableDate(date, input.now, timeZone)) {
     return undefined;
   }
   const [leastBooked] = input.staffSchedules

@@ -21,7 +21,13 @@ export async function listSlots(
   const until = addMilliseconds(now, (BOOKING_WINDOW_DAYS + 1) * DAY_MS);
   const [staffSchedules, { timeZone }, { durationMin }, { personIntervals }] =
     await Promise.all([
-      loadStaffSchedules(db, { ...query, ownerId, from: now, until, now }),
+      loadStaffSchedules(db, {
+        ...query,
+        ownerId,
+        from: now,
+        until,
+        holdsActiveAt: now,
+      }),
       getStudioSettings(db),
       getActiveService(db, query.serviceId),
       loadBookingSubject(db, { ...query, ownerId }, now),

@@ -18,7 +18,8 @@ export interface ScheduleFilter {
   staffId?: string;
   from: Date;
   until: Date;
-  now: Date;
+  /** A hold counts as busy if it expires after this time. */
+  holdsActiveAt: Date;
   /** This account's hold does not count as busy. */
   ownerId?: string;
   /** This appointment does not count as busy. */
@@ -57,7 +58,7 @@ const selectStaffSchedules = defineQuery(db => {
     );
 
   const isCurrentHoldOfOtherAccount = and(
-    gt(appointments.holdExpiresAt, sql.placeholder('now')),
+    gt(appointments.holdExpiresAt, sql.placeholder('holdsActiveAt')),
     sql`${appointments.ownerId} is distinct from ${sql.placeholder('ownerId')}`,
   );
   const busyIntervals = db

@@ -8,6 +8,7 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { services, staffMembers, staffServices } from '../../db/schema/studio';
 import { ApiError } from '../../http/ApiError';
+import { requestTask } from '../../jobs/requestTask';
 import { flagAffectedAppointments } from '../schedule/affectedAppointments';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { upsertStaffAccount } from './staffAccounts';
@@ -58,6 +59,7 @@ export function createStaffMember(
       );
     }
     await replaceServices(transaction, staffMember.id, serviceIds);
+    await requestTask(transaction, 'alert_waitlist');
     return getStaffMember(transaction, staffMember.id);
   });
 }
@@ -99,6 +101,7 @@ export function updateStaffMember(
     if (changes.active === false || changes.isAdmin === false) {
       await assertAdminRemains(transaction);
     }
+    await requestTask(transaction, 'alert_waitlist');
     return getStaffMember(transaction, staffId);
   });
 }

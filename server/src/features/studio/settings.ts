@@ -1,3 +1,4 @@
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import { defineQuery, type Executor } from '../../db/connection';
 import { studios } from '../../db/schema/studio';
 import { ApiError } from '../../http/ApiError';
@@ -17,4 +18,8 @@ export async function getStudioSettings(db: Executor): Promise<StudioSettings> {
     );
   }
   return studio;
+}
+
+export async function getStudioToday(db: Executor, now: Date): Promise<string> {
+  return getLocalDate(now, (await getStudioSettings(db)).timeZone);
 }
