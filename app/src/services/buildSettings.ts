@@ -21,3 +21,7 @@ export function getApiUrl(): string {
   }
   return Config.API_URL;
 }
+
+export function hasGoogleMapsApiKey(): boolean {
+  return Boolean(Config.GOOGLE_MAPS_API_KEY);
+}
