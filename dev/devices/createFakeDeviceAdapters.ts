@@ -1,6 +1,9 @@
 import type { DeviceAdapters } from '../../app/src/domain/deviceAdapters';
+import { FakeCalendar } from './FakeCalendar';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeLocation } from './FakeLocation';
+import { FakeNotifications } from './FakeNotifications';
+import { FakeStudioMap } from './FakeStudioMap';
 import { FakeSystemLinks } from './FakeSystemLinks';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -10,7 +13,10 @@ export function createFakeDeviceAdapters(apiUrl: string): DeviceAdapters {
     apiUrl,
     tokenStorage: new FakeTokenStorage(),
     systemLinks: new FakeSystemLinks(),
+    calendar: new FakeCalendar(),
     location: new FakeLocation(),
+    notifications: new FakeNotifications(),
     DatePicker: FakeDatePicker,
+    StudioMap: FakeStudioMap,
   };
 }

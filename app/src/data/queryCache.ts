@@ -1,8 +1,6 @@
-import type { Page } from '@featherline/contract/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
-  type InfiniteData,
   MutationCache,
   QueryClient,
   type QueryKey,
@@ -31,19 +29,6 @@ export const offlineQueryOptions = {
   gcTime: Infinity,
   meta: { isPersisted: true },
 };
-
-/** Options of an infinite query over a paged list. */
-export const pagedQueryOptions = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: <Item>(lastPage: Page<Item>): string | null =>
-    lastPage.nextCursor,
-};
-
-export function flattenPages<Item>(
-  data: InfiniteData<Page<Item>, unknown>,
-): Item[] {
-  return data.pages.flatMap(page => page.items);
-}
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({

@@ -1,4 +1,5 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import type { WaitlistEntry } from '@featherline/contract/waitlist';
 
 export function isFamilyAppointment(appointment: Appointment): boolean {
   return appointment.personId !== appointment.ownerId;
@@ -9,4 +10,23 @@ export function getPersonName({
   personName,
 }: Pick<Appointment, 'personName'>): string {
   return personName === null ? 'Former client' : personName || 'New client';
+}
+
+interface BookingChoices {
+  serviceId: string;
+  personId?: string;
+  staffId?: string;
+}
+
+/** Returns the service, person and staff member with which to start a similar booking. */
+export function getBookingChoices({
+  serviceId,
+  personId,
+  staffId,
+}: Appointment | WaitlistEntry): BookingChoices {
+  return {
+    serviceId,
+    personId: personId ?? undefined,
+    staffId: staffId ?? undefined,
+  };
 }

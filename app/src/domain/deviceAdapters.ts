@@ -85,6 +85,10 @@ export interface DeviceAdapters {
   apiUrl: string;
   tokenStorage: TokenStorage;
   systemLinks: SystemLinks;
+  calendar: DeviceCalendar;
   location: DeviceLocation;
+  notifications: DeviceNotifications;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null when the phone cannot show a map. */
+  StudioMap: ComponentType<StudioMapProps> | null;
 }

@@ -28,14 +28,17 @@ export function groupByDayPeriod(
   })).filter(group => group.startTimes.length > 0);
 }
 
-/** Returns the day of `preferredDate`, or else the first day with a free slot, or else the first day. */
+/** Returns the day of `date`. Without one, it prefers the first free day from `earliestDate`, then the last free day. */
 export function selectSlotDay(
   days: SlotDay[],
-  preferredDate?: string,
+  date?: string,
+  earliestDate = '',
 ): SlotDay | undefined {
+  const freeDays = days.filter(day => day.startTimes.length > 0);
   return (
-    days.find(day => day.date === preferredDate) ??
-    days.find(day => day.startTimes.length > 0) ??
+    days.find(day => day.date === date) ??
+    freeDays.find(day => day.date >= earliestDate) ??
+    freeDays.at(-1) ??
     days[0]
   );
 }

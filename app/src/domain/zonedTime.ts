@@ -1,5 +1,6 @@
 import {
   formatDateTime,
+  formatStudioDate,
   formatStudioTime,
 } from '@featherline/contract/formatting/studioTime';
 import type { Instant } from '@featherline/contract/time/localTime';
@@ -51,4 +52,25 @@ export function formatZonedDateTime(
     instant,
     timeZone,
   );
+}
+
+/** Formats a closure or time off. Whole days are shown without times. */
+export function formatPeriod(
+  { start, end }: { start: string; end: string },
+  timeZone: string,
+): string {
+  const firstDate = formatStudioDate(start, timeZone, 'short');
+  const lastDate = formatStudioDate(Date.parse(end) - 1, timeZone, 'short');
+  const coversWholeDays = [start, end].every(instant =>
+    moment.tz(instant, timeZone).startOf('day').isSame(instant),
+  );
+
+  if (firstDate === lastDate) {
+    return coversWholeDays
+      ? firstDate
+      : `${firstDate}, ${formatZonedTimeRange(start, end, timeZone)}`;
+  }
+  return coversWholeDays
+    ? `${firstDate} – ${lastDate}`
+    : `${formatDateTime(start, timeZone)} – ${formatZonedDateTime(end, timeZone)}`;
 }

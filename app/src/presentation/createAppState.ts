@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { configureApiClient } from '../data/apiClient';
+import { setApiListeners, setApiUrl } from '../data/apiClient';
 import {
   createPersistOptions,
   createQueryClient,
@@ -26,8 +26,8 @@ export function createAppState(deviceAdapters: DeviceAdapters): AppState {
     persister: persistOptions.persister,
   });
 
-  configureApiClient({
-    apiUrl: deviceAdapters.apiUrl,
+  setApiUrl(deviceAdapters.apiUrl);
+  setApiListeners({
     onTokenRejected: () => store.dispatch(clearAccount()),
     onReachabilityMeasured: isReachable =>
       store.dispatch(reachabilityMeasured(isReachable)),

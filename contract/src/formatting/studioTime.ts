@@ -17,3 +17,11 @@ export function formatStudioDate(
 export function formatDateTime(instant: Instant, timeZone: string): string {
   return `${formatStudioDate(instant, timeZone, 'short')} at ${formatStudioTime(instant, timeZone)}`;
 }
+
+/** For messages, whose reader's phone can be in any zone. */
+export function formatDateTimeWithZone(
+  instant: Instant,
+  timeZone: string,
+): string {
+  return `${formatDateTime(instant, timeZone)} ${moment.tz(instant, timeZone).zoneAbbr()}`;
+}

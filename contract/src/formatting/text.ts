@@ -58,3 +58,10 @@ export function formatPhoneNumber(
     phoneNumber
   );
 }
+
+/** Joins the parts that are present, as in "45 min · $60". */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

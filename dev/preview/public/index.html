@@ -21,6 +21,29 @@
         <button data-advance-minutes="60">+1 hour</button>
         <button data-advance-minutes="1440">+1 day</button>
       </p>
+      <h2>Permissions</h2>
+      <p>
+        <label
+          ><input type="checkbox" data-adapter="camera" checked /> Camera</label
+        >
+        <label
+          ><input type="checkbox" data-adapter="calendar" checked />
+          Calendar</label
+        >
+        <label
+          ><input type="checkbox" data-adapter="location" checked />
+          Location</label
+        >
+        <label
+          ><input type="checkbox" data-adapter="notifications" checked />
+          Notifications</label
+        >
+      </p>
+      <h2>On the phone</h2>
+      <ul
+        id="device"
+        data-empty-text="Notifications, calendar events and opened links appear here."
+      ></ul>
       <h2>Outbox</h2>
       <ul
         id="outbox"

@@ -18,7 +18,27 @@ function renderList(elementId, rows) {
   }
 }
 
+function refreshDevice() {
+  const { deviceAdapters } = document.getElementById('phone').contentWindow;
+  if (!deviceAdapters) {
+    return;
+  }
+  for (const checkbox of document.querySelectorAll('[data-adapter]')) {
+    deviceAdapters[checkbox.dataset.adapter].isAllowed = checkbox.checked;
+  }
+  const { notifications, calendar, systemLinks } = deviceAdapters;
+  renderList('device', [
+    ...notifications.listShown().map(({ title, body }) => [title, body]),
+    ...[...calendar.events.values()].map(({ title, start }) => [
+      `Calendar: ${title}`,
+      new Date(start).toLocaleString(),
+    ]),
+    ...systemLinks.openedUrls.slice(-1).map(url => ['Opened link', url]),
+  ]);
+}
+
 async function refreshPanel() {
+  refreshDevice();
   const response = await fetch(`${globalThis.apiUrl}/dev/outbox`);
   const { items, time, testLogins } = await response.json();
 

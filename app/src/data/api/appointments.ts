@@ -13,6 +13,16 @@ export function fetchAppointments(
   return getJson('/appointments', query);
 }
 
+export function fetchLatestAppointment(
+  appointmentId: string,
+): Promise<Appointment> {
+  return getJson(`/appointments/${appointmentId}/latest`);
+}
+
+export function cancelAppointment(appointmentId: string): Promise<Appointment> {
+  return sendJson('POST', `/appointments/${appointmentId}/cancel`);
+}
+
 export function fetchSlots(query: SlotsQuery): Promise<Slots> {
   return getJson('/slots', query);
 }

@@ -7,9 +7,19 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext } from 'react';
-import { fetchCurrentUser, updateProfile } from '../../data/api/account';
+import {
+  deleteAccount,
+  fetchCurrentUser,
+  updateProfile,
+} from '../../data/api/account';
+import { fetchAppointments } from '../../data/api/appointments';
+import { removeCalendarEvents } from '../../data/deviceSync/calendarEvents';
 import { offlineQueryOptions } from '../../data/queryCache';
+import { clearAccount } from '../redux/authenticationThunks';
+import { useStoreDispatch } from '../redux/store';
 import type { Mutation } from './queryTypes';
+import { useDeviceAdapters } from './useDeviceAdapters';
+import { useRequestNotificationPermission } from './useNotificationPermission';
 import { useRequiredContext } from './useRequiredContext';
 
 const currentUserOptions = queryOptions({
@@ -29,11 +39,34 @@ export function useCurrentUser(): User {
   return useRequiredContext(CurrentUserContext, 'CurrentUserContext');
 }
 
+/** Consenting to reminders also asks for the system's notification permission. */
 export function useUpdateProfile(): Mutation<UpdateProfileRequest, User> {
+  const requestPermission = useRequestNotificationPermission();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: updateProfile,
-    onSuccess: user =>
-      queryClient.setQueryData(currentUserOptions.queryKey, user),
+    onSuccess(user, changes) {
+      queryClient.setQueryData(currentUserOptions.queryKey, user);
+      if (changes.remindersOn) {
+        requestPermission.mutate();
+      }
+    },
+  });
+}
+
+export function useDeleteAccount(): Mutation {
+  const dispatch = useStoreDispatch();
+  const { calendar } = useDeviceAdapters();
+
+  return useMutation({
+    meta: { invalidatedKeys: [] },
+    async mutationFn() {
+      const { items: upcomingAppointments } = await fetchAppointments({
+        period: 'upcoming',
+      });
+      await deleteAccount();
+      await dispatch(clearAccount());
+      await removeCalendarEvents(calendar, upcomingAppointments);
+    },
   });
 }

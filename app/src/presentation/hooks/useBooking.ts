@@ -14,6 +14,9 @@ import {
 } from '../redux/bookingDraftSlice';
 import { useStoreDispatch, useStoreSelector } from '../redux/store';
 import type { Mutation } from './queryTypes';
+import { useCurrentUser } from './useAccount';
+import { useFamilyMembers } from './useFamily';
+import { useServices } from './useServices';
 import { SLOTS_QUERY_KEY } from './useSlots';
 
 export function useBookingDraft(): [
@@ -27,15 +30,29 @@ export function useBookingDraft(): [
   ];
 }
 
-/** Returns a function that opens booking. With a person and a service it opens at the time step. */
-export function useStartBooking(): (draft?: Partial<BookingDraft>) => void {
+/** Returns a function that opens booking at the first step that `choices` leave open. */
+export function useStartBooking(): (choices?: Partial<BookingDraft>) => void {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
 
-  return (draft = {}) => {
-    dispatch(bookingStarted(draft));
-    if (draft.personId && draft.serviceId) {
-      navigation.navigate('BookTime', { serviceId: draft.serviceId });
+  const user = useCurrentUser();
+  const { data: services } = useServices();
+  const { data: familyMembers } = useFamilyMembers();
+
+  return (choices = {}) => {
+    // An earlier visit's service may have left the menu, and its person may have left the family.
+    const isServiceMissing = services?.every(
+      ({ id }) => id !== choices.serviceId,
+    );
+    const isPersonMissing =
+      familyMembers &&
+      [user, ...familyMembers].every(({ id }) => id !== choices.personId);
+    const serviceId = isServiceMissing ? undefined : choices.serviceId;
+    const personId = isPersonMissing ? undefined : choices.personId;
+    dispatch(bookingStarted({ ...choices, serviceId, personId }));
+
+    if (personId && serviceId) {
+      navigation.navigate('BookTime', { serviceId }, { pop: true });
     } else {
       navigation.navigate('BookPerson');
     }

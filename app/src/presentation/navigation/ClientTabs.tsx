@@ -1,17 +1,36 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
 import {
   createTabOptions,
   renderCapsuleTabBar,
 } from '../components/navigation/CapsuleTabBar';
+import { useAppointments } from '../hooks/useAppointments';
+import { useDeviceSync } from '../hooks/useDeviceSync';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import { usePointsHistory } from '../hooks/useRewards';
+import { useWaitlist } from '../hooks/useWaitlist';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { RewardsScreen } from '../screens/rewards/RewardsScreen';
 import type { ClientTabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<ClientTabRoutes>();
 
+/** Loads the data that must be readable offline even if its screen was never opened. */
+function useOfflineData(): void {
+  useAppointments('past');
+  usePointsHistory();
+  useWaitlist();
+}
+
 export function ClientTabs(): React.JSX.Element {
+  useOfflineData();
+  useDeviceSync();
+  useNotificationTaps();
   return (
     <Tabs.Navigator tabBar={renderCapsuleTabBar}>
       <Tabs.Screen
@@ -23,6 +42,16 @@ export function ClientTabs(): React.JSX.Element {
         name="Visits"
         component={AppointmentsScreen}
         options={createTabOptions('Visits', CalendarDays)}
+      />
+      <Tabs.Screen
+        name="Rewards"
+        component={RewardsScreen}
+        options={createTabOptions('Rewards', Gift)}
+      />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={createTabOptions('Account', UserRound)}
       />
     </Tabs.Navigator>
   );

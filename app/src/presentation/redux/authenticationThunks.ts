@@ -1,4 +1,5 @@
 import { setApiToken } from '../../data/apiClient';
+import { clearNotifications } from '../../data/deviceSync/notifications';
 import { signedIn, signedOut } from './authenticationSlice';
 import type { AsyncThunk } from './store';
 
@@ -15,6 +16,7 @@ export function clearAccount(): AsyncThunk {
     await Promise.all([
       deviceAdapters.tokenStorage.clearToken(),
       persister.removeClient(),
+      clearNotifications(deviceAdapters.notifications),
     ]);
   };
 }
@@ -38,9 +40,10 @@ export function completeSignIn(token: string): AsyncThunk {
     _getState,
     { deviceAdapters, queryClient, persister },
   ) => {
-    // The previous account's cache remains if its token was lost without a sign-out.
+    // The previous account's data remains if its token was lost without a sign-out.
     queryClient.removeQueries();
     await persister.removeClient();
+    await clearNotifications(deviceAdapters.notifications);
     await deviceAdapters.tokenStorage.setToken(token);
     setApiToken(token);
     dispatch(signedIn());

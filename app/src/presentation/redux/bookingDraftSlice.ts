@@ -8,8 +8,9 @@ export interface BookingDraft {
   serviceId?: string;
   /** Omitted for any staff member. */
   staffId?: string;
-  /** Defaults to the first day with a free slot. */
+  /** Defaults to the first day with a free slot, from `earliestDate`. */
   date?: string;
+  earliestDate?: string;
   notes: string;
   replacedAppointmentId?: string;
   browTryOnId?: string;

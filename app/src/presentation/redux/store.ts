@@ -13,6 +13,7 @@ import type { DeviceAdapters } from '../../domain/deviceAdapters';
 import { authenticationSlice } from './authenticationSlice';
 import { bookingDraftSlice } from './bookingDraftSlice';
 import { connectionSlice } from './connectionSlice';
+import { modeSlice } from './modeSlice';
 import { preferencesSlice } from './preferencesSlice';
 
 interface ThunkDependencies {
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   authenticationSlice,
   bookingDraftSlice,
   connectionSlice,
+  modeSlice,
   preferencesSlice,
 );
 

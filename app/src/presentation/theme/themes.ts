@@ -22,6 +22,10 @@ export interface ThemeColors {
   warningContainer: string;
   error: string;
   errorContainer: string;
+  bronze: string;
+  silver: string;
+  gold: string;
+  onTier: string;
 }
 
 export type ColorName = keyof ThemeColors;
@@ -55,6 +59,10 @@ export const themes: Record<Theme['colorScheme'], Theme> = {
       warningContainer: '#FBF0DC',
       error: '#B3261E',
       errorContainer: '#FCE9E7',
+      bronze: '#EBC3A3',
+      silver: '#DAD8E0',
+      gold: '#EED48C',
+      onTier: '#2B1A12',
     },
   },
   dark: {
@@ -80,6 +88,10 @@ export const themes: Record<Theme['colorScheme'], Theme> = {
       warningContainer: '#3A2B12',
       error: '#FFB4AB',
       errorContainer: '#451A17',
+      bronze: '#6B4129',
+      silver: '#4D4B58',
+      gold: '#66501A',
+      onTier: '#FFF6EE',
     },
   },
 };

@@ -1,10 +1,11 @@
 import type { Actor, Appointment } from '@featherline/contract/appointments';
+import { describeService } from '@featherline/contract/formatting/appointments';
+import { formatDateTimeWithZone } from '@featherline/contract/formatting/studioTime';
 import { and, isNotNull, sql } from 'drizzle-orm';
 import { defineQuery, type Transaction } from '../../db/connection';
 import type { AppointmentRow } from '../../db/schema/appointments';
 import { staffMembers } from '../../db/schema/studio';
 import { enqueueMessages, type NewMessage } from './messageQueue';
-import { describeService, describeStart } from './messageText';
 
 type ChangeKind = 'booked' | 'moved' | 'reassigned' | 'cancelled';
 
@@ -80,9 +81,9 @@ export async function enqueueAppointmentMessages(
   const titles = titlesByKind[kind];
   const previousTime =
     kind === 'moved' && replaced
-      ? ` It was ${describeStart(replaced.startAt, timeZone)}.`
+      ? ` It was ${formatDateTimeWithZone(replaced.startAt, timeZone)}.`
       : '';
-  const details = `with ${appointment.staffName}, ${describeStart(appointment.start, timeZone)}.${previousTime}`;
+  const details = `with ${appointment.staffName}, ${formatDateTimeWithZone(appointment.start, timeZone)}.${previousTime}`;
   const messages: NewMessage[] = [];
 
   if (clientId) {

@@ -1,8 +1,9 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { describeService } from '@featherline/contract/formatting/appointments';
+import { formatDateTimeWithZone } from '@featherline/contract/formatting/studioTime';
 import type { Reminder } from '@featherline/contract/notifications';
 import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import type { AppointmentRow } from '../../db/schema/appointments';
-import { describeService, describeStart } from './messageText';
 
 export const REMINDER_KINDS = [
   { leadHours: 24, sentFlag: 'reminderSent24h' },
@@ -27,7 +28,7 @@ export function buildReminders(
   }
   const content = {
     title: `Reminder: ${describeService(appointment)}`,
-    body: `${describeStart(startAt, timeZone)} with ${staffName}. Tap for the latest details.`,
+    body: `${formatDateTimeWithZone(startAt, timeZone)} with ${staffName}. Tap for the latest details.`,
     target: { type: 'appointment', appointmentId: id } as const,
   };
   return REMINDER_KINDS.map(({ leadHours }) => ({

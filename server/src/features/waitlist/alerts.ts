@@ -1,10 +1,11 @@
+import { describeService } from '@featherline/contract/formatting/appointments';
+import { formatDateTimeWithZone } from '@featherline/contract/formatting/studioTime';
 import { and, eq, not } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { services } from '../../db/schema/studio';
 import { waitlistEntries } from '../../db/schema/waitlist';
 import { enqueueMessages } from '../notifications/messageQueue';
-import { describeService, describeStart } from '../notifications/messageText';
 import { hasBlockingReaction } from '../patchTests/patchTestConditions';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { getStudioSettings } from '../studio/settings';
@@ -24,7 +25,7 @@ async function enqueueAlert(
     recipientId: ownerId,
     clientId: ownerId,
     title: 'A time has opened up',
-    body: `${describeService(entry)}${staffName ? ` with ${staffName}` : ''}, ${describeStart(start, timeZone)}. The first to book it in the app gets it.`,
+    body: `${describeService(entry)}${staffName ? ` with ${staffName}` : ''}, ${formatDateTimeWithZone(start, timeZone)}. The first to book it in the app gets it.`,
     target: {
       type: 'slots',
       serviceId,

@@ -10,8 +10,9 @@ export const SLOT_PICKER_SKELETON_HEIGHTS = [24, 68, 120, 120];
 
 interface SlotPickerProps extends Omit<TimeGridProps, 'startTimes'> {
   slots: Slots;
-  /** Defaults to the first day with a free slot. */
+  /** Defaults to the first day with a free slot, from `earliestDate`. */
   date: string | undefined;
+  earliestDate?: string;
   onSelectDate: (date: string) => void;
   renderDayFooter?: (day: SlotDay) => React.ReactNode;
 }
@@ -19,11 +20,12 @@ interface SlotPickerProps extends Omit<TimeGridProps, 'startTimes'> {
 export function SlotPicker({
   slots: { days },
   date,
+  earliestDate,
   onSelectDate,
   renderDayFooter,
   ...timeGridProps
 }: SlotPickerProps): React.ReactNode {
-  const selectedDay = selectSlotDay(days, date);
+  const selectedDay = selectSlotDay(days, date, earliestDate);
   if (!selectedDay) {
     return null;
   }

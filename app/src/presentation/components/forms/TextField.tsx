@@ -1,3 +1,4 @@
+import { joinDetails } from '@featherline/contract/formatting/text';
 import { type Ref, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
@@ -79,7 +80,7 @@ export function LabelledInput({
   return (
     <FieldFrame
       label={label}
-      hint={[characterCount, hint].filter(Boolean).join(' · ')}
+      hint={joinDetails(characterCount, hint)}
       errorMessage={errorMessage}
     >
       <Input

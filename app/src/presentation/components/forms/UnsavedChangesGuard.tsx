@@ -1,11 +1,22 @@
 import {
+  CommonActions,
   type NavigationAction,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+
+const DISCARD_ACTION = {
+  ...CommonActions.goBack(),
+  payload: { discardsChanges: true },
+};
+
+/** Returns a function that closes a form without asking, for when its record has been deleted. */
+export function useDiscardAndClose(): () => void {
+  const navigation = useNavigation();
+  return () => navigation.dispatch(DISCARD_ACTION);
+}
 
 /** Asks before the screen closes while `hasUnsavedChanges` is true. */
 export function UnsavedChangesGuard({
@@ -17,8 +28,11 @@ export function UnsavedChangesGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+    if (data.action.payload === DISCARD_ACTION.payload) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
   });
 
   return (

@@ -1,6 +1,7 @@
 import type { Appointment } from '@featherline/contract/appointments';
 import { formatRelativeDate } from '@featherline/contract/formatting/dates';
 import { getLocalDate } from '@featherline/contract/time/localTime';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import {
   getPersonName,
@@ -11,15 +12,18 @@ import { useToday } from '../../hooks/useServerTime';
 import { useStudio } from '../../hooks/useStudio';
 import { spacing } from '../../theme/metrics';
 import { BrandMark } from '../common/BrandMark';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { Text } from '../common/Text';
+import { DirectionsButton } from '../studio/DirectionsButton';
 
 export function NextAppointmentCard({
   appointment,
 }: {
   appointment: Appointment;
 }): React.JSX.Element {
+  const navigation = useNavigation();
   const { timeZone } = useStudio();
   const today = useToday();
 
@@ -50,6 +54,20 @@ export function NextAppointmentCard({
             : 'you'}
         </Text>
       </Column>
+      <Row wrap gap="sm">
+        <DirectionsButton variant="inverse" grow />
+        <Button
+          label="View visit"
+          variant="inverse"
+          isCompact
+          grow
+          onPress={() =>
+            navigation.navigate('Appointment', {
+              appointmentId: appointment.id,
+            })
+          }
+        />
+      </Row>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
@@ -10,9 +10,11 @@ import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 import { useContentPadding, useRefreshControl } from './useScrollLayout';
 
 interface PagedListScreenProps<Item> extends ScreenTitleProps {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: PagedQuery<Item>;
   /** Shown between the title and the items. */
   header?: React.ReactNode;
+  /** Shown after the items. */
+  footer?: React.ReactNode;
   emptyState: React.ReactNode;
   renderItem: (item: Item) => React.JSX.Element;
   Separator?: React.ComponentType;
@@ -25,6 +27,7 @@ function ItemGap(): React.JSX.Element {
 export function PagedListScreen<Item extends { id: string }>({
   query,
   header,
+  footer,
   emptyState,
   renderItem,
   Separator = ItemGap,
@@ -62,20 +65,18 @@ export function PagedListScreen<Item extends { id: string }>({
           <QueryBoundary query={query}>{() => emptyState}</QueryBoundary>
         }
         ListFooterComponent={
-          query.hasNextPage ? (
-            <View style={styles.footer}>
-              {query.isFetchingNextPage ? (
-                <Skeleton heights={[72]} />
-              ) : (
-                <Button
-                  label="Show more"
-                  variant="text"
-                  requiresConnection
-                  onPress={query.fetchNextPage}
-                />
-              )}
-            </View>
-          ) : null
+          <Column style={styles.footer}>
+            {query.isFetchingNextPage && <Skeleton heights={[72]} />}
+            {query.hasNextPage && !query.isFetchingNextPage && (
+              <Button
+                label="Show more"
+                variant="text"
+                requiresConnection
+                onPress={query.fetchNextPage}
+              />
+            )}
+            {footer}
+          </Column>
         }
       />
     </ScreenFrame>
@@ -85,5 +86,5 @@ export function PagedListScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.lg },
   itemGap: { height: spacing.md },
-  footer: { marginTop: spacing.md },
+  footer: { marginTop: spacing.screen },
 });

@@ -6,7 +6,7 @@ import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmationSheetProps extends SheetProps {
+export interface ConfirmationSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
   confirmVariant?: ButtonVariant;

@@ -3,8 +3,8 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
-import { Modal, View } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
@@ -45,6 +45,8 @@ export function Sheet({
 }: SheetProps): React.JSX.Element {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -4,8 +4,10 @@ import {
 } from '@featherline/contract/appointments';
 import { getErrorMessage, hasErrorCode } from '../../../data/ApiError';
 import { AppointmentSummary } from '../../components/appointments/AppointmentSummary';
+import { PatchTestNotice } from '../../components/appointments/PatchTestNotice';
 import { BookingStep } from '../../components/booking/BookingStep';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
+import { RescheduleComparison } from '../../components/booking/RescheduleComparison';
 import { Button } from '../../components/common/Button';
 import { LabelledText } from '../../components/common/LabelledText';
 import { Notice } from '../../components/common/Notice';
@@ -76,7 +78,14 @@ export function BookConfirmScreen({
           message="The price or length of this service has just changed. Please check it and confirm again."
         />
       )}
+      {hold.replacedAppointmentId && (
+        <RescheduleComparison
+          replacedAppointmentId={hold.replacedAppointmentId}
+          newStart={hold.start}
+        />
+      )}
       <AppointmentSummary appointment={hold} />
+      <PatchTestNotice appointment={hold} />
       <LabelledInput
         label="Notes for your artist (optional)"
         placeholder="Sensitivities, the look you’re after…"

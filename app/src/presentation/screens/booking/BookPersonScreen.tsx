@@ -1,34 +1,35 @@
 import { formatFullName } from '@featherline/contract/formatting/text';
-import { BookingStep } from '../../components/booking/BookingStep';
-import { PersonOption } from '../../components/booking/PersonOption';
-import { Button } from '../../components/common/Button';
+import { labelsByRelation } from '../../../domain/family';
+import { PersonStep } from '../../components/booking/PersonStep';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useBookingDraft } from '../../hooks/useBooking';
+import { useFamilyMembers } from '../../hooks/useFamily';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function BookPersonScreen({
   navigation,
 }: StackScreenProps<'BookPerson'>): React.JSX.Element {
   const user = useCurrentUser();
-  const [{ personId = user.id }, updateDraft] = useBookingDraft();
+  const { data: familyMembers, error, refetch } = useFamilyMembers();
+  const [draft, updateDraft] = useBookingDraft();
+  const persons = familyMembers && [
+    { id: user.id, name: formatFullName(user), description: 'Myself' },
+    ...familyMembers.map(member => ({
+      id: member.id,
+      name: formatFullName(member),
+      description: labelsByRelation[member.relation],
+    })),
+  ];
 
   return (
-    <BookingStep
-      stepNumber={1}
-      title="Who is this visit for?"
-      footer={
-        <Button
-          label="Continue"
-          onPress={() => navigation.navigate('BookService')}
-        />
+    <PersonStep
+      query={{ data: persons, error, refetch }}
+      personId={draft.personId ?? user.id}
+      onSelect={personId => updateDraft({ personId })}
+      onAddFamilyMember={() =>
+        navigation.navigate('FamilyMemberForm', { selectsForBooking: true })
       }
-    >
-      <PersonOption
-        name={formatFullName(user)}
-        description="Myself"
-        isSelected={personId === user.id}
-        onSelect={() => updateDraft({ personId: user.id })}
-      />
-    </BookingStep>
+      onContinue={() => navigation.navigate('BookService')}
+    />
   );
 }

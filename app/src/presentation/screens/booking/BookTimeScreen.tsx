@@ -1,6 +1,8 @@
 import { getLocalDate } from '@featherline/contract/time/localTime';
+import { hasErrorCode } from '../../../data/ApiError';
 import { formatServiceTerms } from '../../../domain/services';
 import { BookingStep } from '../../components/booking/BookingStep';
+import { RescheduleComparison } from '../../components/booking/RescheduleComparison';
 import {
   SLOT_PICKER_SKELETON_HEIGHTS,
   SlotPicker,
@@ -8,6 +10,8 @@ import {
 import { StaffPicker } from '../../components/booking/StaffPicker';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { showErrorToast } from '../../components/common/ToastHost';
+import { CallStudioSheet } from '../../components/studio/CallStudioSheet';
+import { WaitlistPrompt } from '../../components/waitlist/WaitlistPrompt';
 import { useBookingDraft, useHoldSlot } from '../../hooks/useBooking';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useService } from '../../hooks/useServices';
@@ -50,7 +54,11 @@ export function BookTimeScreen({
       },
       {
         onSuccess: hold => navigation.navigate('BookConfirm', { hold }),
-        onError: showErrorToast,
+        onError(error) {
+          if (!hasErrorCode(error, 'patch_test_reaction')) {
+            showErrorToast(error);
+          }
+        },
       },
     );
   }
@@ -62,6 +70,15 @@ export function BookTimeScreen({
       subtitle={service && `${service.name} · ${formatServiceTerms(service)}`}
       isRefreshable
     >
+      {replacedAppointmentId && (
+        <RescheduleComparison replacedAppointmentId={replacedAppointmentId} />
+      )}
+      {hasErrorCode(holdSlot.error, 'patch_test_reaction') && (
+        <CallStudioSheet
+          message={holdSlot.error.message}
+          onClose={holdSlot.reset}
+        />
+      )}
       <StaffPicker
         anyLabel="Any"
         staffProfiles={staffProfiles ?? []}
@@ -76,12 +93,20 @@ export function BookTimeScreen({
           <SlotPicker
             slots={slots}
             date={draft.date}
+            earliestDate={draft.earliestDate}
             selectedStart={
               holdSlot.isPending ? holdSlot.variables.start : undefined
             }
             disabled={holdSlot.isPending || isOffline}
             onSelectDate={date => updateDraft({ date })}
             onSelectStart={start => selectStart(start, slots.timeZone)}
+            renderDayFooter={({ date }) =>
+              !replacedAppointmentId && (
+                <WaitlistPrompt
+                  request={{ serviceId, staffId, personId, date }}
+                />
+              )
+            }
           />
         )}
       </QueryBoundary>

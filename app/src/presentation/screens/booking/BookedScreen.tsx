@@ -1,11 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
+import { NotificationPermissionNotice } from '../../components/account/NotificationPermissionNotice';
+import { AddToCalendarButton } from '../../components/appointments/AddToCalendarButton';
 import { AppointmentSummary } from '../../components/appointments/AppointmentSummary';
+import { PatchTestNotice } from '../../components/appointments/PatchTestNotice';
 import { Button } from '../../components/common/Button';
-import { Column } from '../../components/common/Flex';
+import { Column, Row } from '../../components/common/Flex';
 import { IconCircle } from '../../components/common/Icon';
 import { LabelledText } from '../../components/common/LabelledText';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
+import { DirectionsButton } from '../../components/studio/DirectionsButton';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function BookedScreen({
@@ -31,6 +35,12 @@ export function BookedScreen({
         </Text>
       </Column>
       <AppointmentSummary appointment={appointment} />
+      <Row wrap gap="sm">
+        <AddToCalendarButton appointment={appointment} />
+        <DirectionsButton label="Get directions" grow />
+      </Row>
+      <PatchTestNotice appointment={appointment} />
+      {appointment.reminders.length > 0 && <NotificationPermissionNotice />}
       <LabelledText label="How to prepare" text={appointment.preparation} />
     </Screen>
   );

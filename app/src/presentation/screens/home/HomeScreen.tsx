@@ -3,15 +3,19 @@ import { Card } from '../../components/common/Card';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { HomeShortcuts } from '../../components/home/HomeShortcuts';
 import { NextAppointmentCard } from '../../components/home/NextAppointmentCard';
+import { PointsCard } from '../../components/home/PointsCard';
+import { SuggestionCard } from '../../components/home/SuggestionCard';
 import { Screen } from '../../components/layout/Screen';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useStudio } from '../../hooks/useStudio';
+import { useSuggestion } from '../../hooks/useSuggestion';
 
 export function HomeScreen(): React.JSX.Element {
   const user = useCurrentUser();
   const studio = useStudio();
   const upcomingQuery = useAppointments('upcoming');
+  const suggestion = useSuggestion().data?.suggestion;
 
   return (
     <Screen
@@ -34,6 +38,8 @@ export function HomeScreen(): React.JSX.Element {
         }
       </QueryBoundary>
       <HomeShortcuts />
+      {suggestion && <SuggestionCard suggestion={suggestion} />}
+      <PointsCard />
     </Screen>
   );
 }
