@@ -5,6 +5,8 @@ import express from 'express';
 import { createAppointmentRouter } from './fakeRoutes/appointments';
 import { createAuthRouter } from './fakeRoutes/auth';
 import { FakeApiError } from './fakeRoutes/FakeApiError';
+import { createNotificationRouter } from './fakeRoutes/notifications';
+import { createRewardsRouter } from './fakeRoutes/rewards';
 import {
   addMinutes,
   buildAppointment,
@@ -31,6 +33,7 @@ export class FakeApi {
   usersByToken = new Map();
   codesByIdentifier = new Map();
   appointments = [];
+  pushes = [];
   /** Every request received, as `{ route: 'GET /me', query, body }`. */
   requests = [];
   isReachable = true;
@@ -51,6 +54,15 @@ export class FakeApi {
       response.json({ items: [this.staffProfile] }),
     );
     app.use(createAppointmentRouter(this));
+    app.use(createRewardsRouter(this));
+    app.use(createNotificationRouter(this));
+    app.get('/suggestion', (_request, response) =>
+      response.json({ suggestion: null }),
+    );
+    app.get(
+      ['/family-members', '/waitlist', '/rewards/history'],
+      (_request, response) => response.json({ items: [], nextCursor: null }),
+    );
     app.use(request => {
       throw new FakeApiError(
         'not_found',

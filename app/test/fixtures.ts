@@ -104,3 +104,14 @@ export function buildAppointment({
     ...values,
   };
 }
+
+export function addReminders(appointment) {
+  appointment.reminders = [24, 2].map(leadHours => ({
+    id: `${appointment.id}:${leadHours}h`,
+    dueAt: addMinutes(appointment.start, -leadHours * 60),
+    title: `Reminder: ${appointment.serviceName}`,
+    body: 'Tap for the latest details.',
+    target: { type: 'appointment', appointmentId: appointment.id },
+  }));
+  return appointment;
+}

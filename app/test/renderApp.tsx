@@ -36,6 +36,12 @@ export function renderApp() {
   render(<App deviceAdapters={devices} />);
 }
 
+/** A cold start that keeps the phone's storage. */
+export function restartApp() {
+  screen.unmount();
+  renderApp();
+}
+
 /** Starts the app signed in as `user`, and waits for the tabs. */
 export async function renderSignedInApp() {
   await devices.tokenStorage.setToken(api.issueToken(user));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createNameSchema, dateSchema, emailSchema, idSchema } from './common';
 
 const MAX_SHIFTS_PER_WEEK = 42;
-const MAX_DAYS_OFF = 1000;
+export const MAX_DAYS_OFF = 1000;
 
 const timeOfDaySchema = z
   .string()

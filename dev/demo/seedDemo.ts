@@ -6,8 +6,10 @@ import { migrateDatabase } from '../../server/src/migrate';
 import { StartupError } from '../../server/src/startup';
 import { insertDemoAppointments } from './appointments';
 import { planArtistCalendar, seedClients } from './calendar';
+import { seedPatchTests } from './patchTests';
 import { seedRegularClient } from './regularClient';
 import { DEMO_TIME_ZONE, seedStudio } from './seedStudio';
+import { seedWaitlist } from './waitlist';
 
 /** This table exists only in a database that `seedDemo` filled. */
 const MARKER_TABLE = 'demo_seed_marker';
@@ -72,5 +74,7 @@ export async function seedDemo(db: Database, now: Date): Promise<void> {
       [...regularAppointments, ...otherAppointments],
       addMilliseconds(now, -UNSETTLED_PERIOD_MS),
     );
+    await seedPatchTests(transaction, otherAppointments, now);
+    await seedWaitlist(transaction, now);
   });
 }

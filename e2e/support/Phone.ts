@@ -4,6 +4,10 @@ import { expect } from '@playwright/test';
 export class Phone {
   constructor(page) {
     this.page = page;
+    this.pendingRequests = new Set();
+    page.on('request', request => this.pendingRequests.add(request));
+    page.on('requestfinished', request => this.pendingRequests.delete(request));
+    page.on('requestfailed', request => this.pendingRequests.delete(request));
   }
 
   getByRole(role, name) {
@@ -20,6 +24,13 @@ export class Phone {
     return expect(this.getText(text).first()).toBeVisible();
   }
 
+  /** Waits until a screen shows with no skeleton and no request in progress. */
+  async waitUntilLoaded() {
+    await expect(this.page.getByRole('button').first()).toBeVisible();
+    await expect.poll(() => this.pendingRequests.size).toBe(0);
+    await expect(this.getByRole('progressbar', 'Loading')).toHaveCount(0);
+  }
+
   pressButton(name) {
     return this.getByRole('button', name).click();
   }
@@ -33,7 +44,9 @@ export class Phone {
   }
 
   fillField(label, text) {
-    return this.getByRole('textbox', label).fill(text);
+    return this.getByRole('textbox', label)
+      .or(this.getByRole('searchbox', label))
+      .fill(text);
   }
 
   async pickDate(fieldName, date) {
@@ -56,6 +69,31 @@ export class Phone {
   async confirmBooking() {
     await this.pressButton('Confirm');
     await this.pressButton('Done');
+  }
+
+  /** Evaluates `readValue(deviceAdapters)` in the page. */
+  async readDevices(readValue) {
+    return this.page.evaluate(
+      readValue,
+      await this.page.evaluateHandle('deviceAdapters'),
+    );
+  }
+
+  /** Returns to the foreground until a notification with `title` is shown, then taps it. */
+  async tapNotification(title) {
+    let notification;
+    await expect(async () => {
+      await this.returnToForeground();
+      const shownNotifications = await this.readDevices(({ notifications }) =>
+        notifications.listShown(),
+      );
+      notification = shownNotifications.find(shown => shown.title === title);
+      expect(notification).toBeDefined();
+    }).toPass();
+    await this.page.evaluate(
+      target => globalThis.deviceAdapters.notifications.tapNotification(target),
+      notification.target,
+    );
   }
 
   /** Sends the event on which the app refetches, as when a phone returns to the foreground. */

@@ -159,6 +159,26 @@ export class TestBackend {
         end: '17:00',
       })),
     });
-    return { owner, service, staffMember };
+    function bookAsStaff(client, localStart) {
+      return owner.sendRequest('POST', '/staff/appointments', {
+        ownerId: client.id,
+        serviceId: service.id,
+        staffId: staffMember.id,
+        start: parseStudioTime(localStart),
+      });
+    }
+
+    async function createCompletedAppointment(client, localStart) {
+      const { id } = await bookAsStaff(client, localStart);
+      return owner.sendRequest('POST', `/staff/appointments/${id}/complete`);
+    }
+
+    return {
+      owner,
+      service,
+      staffMember,
+      bookAsStaff,
+      createCompletedAppointment,
+    };
   }
 }

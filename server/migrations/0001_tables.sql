@@ -295,6 +295,7 @@ CREATE INDEX "appointments_owner_index" ON "appointments" USING btree ("owner_id
 CREATE INDEX "appointments_start_index" ON "appointments" USING btree ("start_at");--> statement-breakpoint
 CREATE INDEX "appointments_booked_end_index" ON "appointments" USING btree ("end_at") WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX "appointments_conflict_index" ON "appointments" USING btree ("end_at") WHERE schedule_conflict;--> statement-breakpoint
+CREATE INDEX "appointments_chain_index" ON "appointments" USING btree ("original_appointment_id");--> statement-breakpoint
 CREATE INDEX "appointments_service_index" ON "appointments" USING btree ("service_id");--> statement-breakpoint
 CREATE INDEX "appointments_family_member_index" ON "appointments" USING btree ("family_member_id") WHERE family_member_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_brow_try_on_index" ON "appointments" USING btree ("brow_try_on_id") WHERE brow_try_on_id is not null;--> statement-breakpoint

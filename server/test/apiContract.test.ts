@@ -99,6 +99,26 @@ describe.each([
     );
   });
 
+  test('starts an account at Bronze with no points', async () => {
+    expect((await client.get('/rewards')).json()).toEqual({
+      points: 0,
+      lifetimePoints: 0,
+      tier: 'Bronze',
+      nextTier: 'Silver',
+      pointsToNextTier: 500,
+      tierProgress: 0,
+      perks: [],
+    });
+  });
+
+  test('refuses a review of an appointment that is not completed', async () => {
+    const { id: appointmentId } = await bookAppointment(client, service, START);
+
+    expect(
+      (await client.post('/reviews', { appointmentId, stars: 5 })).json().code,
+    ).toBe('appointment_not_completed');
+  });
+
   test('lists slots', async () => {
     expect(
       (await client.get('/slots', { serviceId: service.id })).json(),

@@ -2,12 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   MutationCache,
+  QueryCache,
   QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { hasErrorCode } from './ApiError';
 
 const STALE_TIME_MS = 30_000;
+
+export const CURRENT_USER_KEY = ['currentUser'];
 
 /** Change this when a persisted response changes shape. The cache is then fetched again. */
 const CACHE_FORMAT_VERSION = '1';
@@ -42,6 +46,14 @@ export function createQueryClient(): QueryClient {
       },
       mutations: { networkMode: 'always' },
     },
+    queryCache: new QueryCache({
+      // A 403 means that the user has lost the staff role, which the navigator must learn.
+      onError(error) {
+        if (hasErrorCode(error, 'forbidden')) {
+          queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });
+        }
+      },
+    }),
     mutationCache: new MutationCache({
       // A refused write usually means that the screen is out of date, so failures refetch too.
       onSettled: (_data, _error, _variables, _result, mutation) => {

@@ -88,9 +88,14 @@ export function createAppointmentRouter(api) {
     response.json({ items, nextCursor: null });
   });
 
-  router.get('/appointments/:id', (request, response) =>
-    response.json(getOwnAppointment(request)),
-  );
+  router.get('/appointments/:id/latest', (request, response) => {
+    const { originalAppointmentId } = getOwnAppointment(request);
+    const chain = api.appointments.filter(
+      appointment =>
+        appointment.originalAppointmentId === originalAppointmentId,
+    );
+    response.json(chain.find(({ rescheduled }) => !rescheduled));
+  });
 
   router.post('/appointments/hold', (request, response) => {
     const { serviceId, start, replacedAppointmentId } = request.body;

@@ -41,6 +41,14 @@ export function getInstant(
   return localTime + getZone(timeZone).parse(localTime) * MINUTE_MS;
 }
 
+export function getIsoInstant(
+  date: string,
+  timeOfDay: string,
+  timeZone: string,
+): string {
+  return new Date(getInstant(date, timeOfDay, timeZone)).toISOString();
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }

@@ -14,7 +14,7 @@ import {
 } from '../../data/api/account';
 import { fetchAppointments } from '../../data/api/appointments';
 import { removeCalendarEvents } from '../../data/deviceSync/calendarEvents';
-import { offlineQueryOptions } from '../../data/queryCache';
+import { CURRENT_USER_KEY, offlineQueryOptions } from '../../data/queryCache';
 import { clearAccount } from '../redux/authenticationThunks';
 import { useStoreDispatch } from '../redux/store';
 import type { Mutation } from './queryTypes';
@@ -24,7 +24,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 const currentUserOptions = queryOptions({
   ...offlineQueryOptions,
-  queryKey: ['currentUser'],
+  queryKey: CURRENT_USER_KEY,
   queryFn: fetchCurrentUser,
 });
 

@@ -114,6 +114,7 @@ export const appointments = pgTable(
     index('appointments_conflict_index')
       .on(table.endAt)
       .where(sql`schedule_conflict`),
+    index('appointments_chain_index').on(table.originalAppointmentId),
     index('appointments_service_index').on(table.serviceId),
     index('appointments_family_member_index')
       .on(table.familyMemberId)

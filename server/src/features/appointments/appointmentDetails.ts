@@ -110,22 +110,9 @@ export async function getAppointment(
   return requireRecord(appointment, 'visit');
 }
 
-export async function getOwnAppointment(
-  db: Executor,
-  ownerId: string,
-  appointmentId: string,
-): Promise<Appointment> {
-  const matches = await queryAppointmentById(db, { appointmentId });
-  return requireRecord(
-    matches.find(appointment => appointment.ownerId === ownerId),
-    'visit',
-  );
-}
-
 const queryLatestInChain = defineAppointmentQuery({
   name: 'select_latest_appointment',
   where: and(
-    eq(appointments.ownerId, sql.placeholder('ownerId')),
     eq(
       appointments.originalAppointmentId,
       sql`(select original_appointment_id from ${appointments} where id = ${sql.placeholder('appointmentId')})`,
@@ -136,14 +123,21 @@ const queryLatestInChain = defineAppointmentQuery({
 });
 
 /** Returns the appointment itself, or the one that reschedules have replaced it with. */
-export async function getLatestOwnAppointment(
+export async function getLatestAppointment(
   db: Executor,
-  ownerId: string,
   appointmentId: string,
 ): Promise<Appointment> {
-  const [appointment] = await queryLatestInChain(db, {
-    ownerId,
-    appointmentId,
-  });
+  const [appointment] = await queryLatestInChain(db, { appointmentId });
   return requireRecord(appointment, 'visit');
+}
+
+/** Responds with the 404 of a missing appointment when it belongs to another account. */
+export function requireOwner(
+  appointment: Appointment,
+  ownerId: string,
+): Appointment {
+  return requireRecord(
+    appointment.ownerId === ownerId ? appointment : undefined,
+    'visit',
+  );
 }

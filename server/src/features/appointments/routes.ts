@@ -9,8 +9,9 @@ import { createPageSchema, idParamsSchema } from '@featherline/contract/common';
 import type { ServerContext } from '../../context';
 import type { Server } from '../../http/server';
 import {
-  getLatestOwnAppointment,
-  getOwnAppointment,
+  getAppointment,
+  getLatestAppointment,
+  requireOwner,
 } from './appointmentDetails';
 import { cancelAsClient } from './cancellation';
 import { confirmHold, rescheduleAppointment } from './clientBooking';
@@ -37,15 +38,24 @@ export function registerAppointmentRoutes(
     request => listAppointments(context, request.user.id, request.query),
   );
 
-  server.get('/appointments/:id', { schema: appointmentRouteSchema }, request =>
-    getOwnAppointment(context.db, request.user.id, request.params.id),
+  server.get(
+    '/appointments/:id',
+    { schema: appointmentRouteSchema },
+    async request =>
+      requireOwner(
+        await getAppointment(context.db, request.params.id),
+        request.user.id,
+      ),
   );
 
   server.get(
     '/appointments/:id/latest',
     { schema: appointmentRouteSchema },
-    request =>
-      getLatestOwnAppointment(context.db, request.user.id, request.params.id),
+    async request =>
+      requireOwner(
+        await getLatestAppointment(context.db, request.params.id),
+        request.user.id,
+      ),
   );
 
   server.post(

@@ -6,7 +6,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { Server } from '../../http/server';
 import { keepAppointment } from '../schedule/flaggedAppointments';
-import { getAppointment } from './appointmentDetails';
+import { getLatestAppointment } from './appointmentDetails';
 import { cancelAsStaff } from './cancellation';
 import { recordOutcome } from './outcome';
 import { appointmentRouteSchema } from './routes';
@@ -17,9 +17,9 @@ export function registerStaffAppointmentRoutes(
   context: ServerContext,
 ): void {
   server.get(
-    '/staff/appointments/:id',
+    '/staff/appointments/:id/latest',
     { schema: appointmentRouteSchema },
-    request => getAppointment(context.db, request.params.id),
+    request => getLatestAppointment(context.db, request.params.id),
   );
 
   server.post(

@@ -72,6 +72,13 @@ export async function listPatchTests(
   );
 }
 
+export function getPatchTestExpiry(testedAt: Date, timeZone: string): Date {
+  return moment
+    .tz(testedAt, timeZone)
+    .add(PATCH_TEST_VALID_MONTHS, 'months')
+    .toDate();
+}
+
 export function recordPatchTest(
   { db, clock }: ServerContext,
   ownerId: string,
@@ -93,10 +100,7 @@ export function recordPatchTest(
       request.personId,
     );
     const { timeZone } = await getStudioSettings(transaction);
-    const validUntil = moment
-      .tz(testedAt, timeZone)
-      .add(PATCH_TEST_VALID_MONTHS, 'months')
-      .toDate();
+    const validUntil = getPatchTestExpiry(testedAt, timeZone);
 
     return serializePatchTest(
       getOnlyRow(

@@ -17,9 +17,5 @@ export function StatusBadge({
 }: {
   appointment: Appointment;
 }): React.JSX.Element {
-  return appointment.rescheduled ? (
-    <Badge label="Moved" tone="neutral" />
-  ) : (
-    <Badge {...badgesByStatus[appointment.status]} />
-  );
+  return <Badge {...badgesByStatus[appointment.status]} />;
 }

@@ -43,19 +43,21 @@ export function Divider(): React.JSX.Element {
   return <View style={useStyles().divider} />;
 }
 
-/** A card of rows with a divider between each pair. */
-export function RowGroup({ children }: PropsWithChildren): React.JSX.Element {
+/** A card of rows with a divider between each pair. It renders nothing without rows. */
+export function RowGroup({ children }: PropsWithChildren): React.ReactNode {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card style={useStyles().rowGroup}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
+    rows.length > 0 && (
+      <Card style={styles.rowGroup}>
+        {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
-    </Card>
+      </Card>
+    )
   );
 }
 

@@ -61,7 +61,7 @@ export function Input({
   );
 }
 
-interface LabelledInputProps extends InputProps, FieldFrameProps {
+export interface LabelledInputProps extends InputProps, FieldFrameProps {
   /** Makes the input multiline and shows a count. Longer text is kept, so that a paste loses nothing. */
   characterLimit?: number;
 }
@@ -84,8 +84,8 @@ export function LabelledInput({
       errorMessage={errorMessage}
     >
       <Input
-        {...inputProps}
         aria-label={label}
+        {...inputProps}
         isInvalid={Boolean(errorMessage)}
         multiline={isMultiline}
         style={isMultiline && styles.multiline}
@@ -94,12 +94,17 @@ export function LabelledInput({
   );
 }
 
+export type TextFieldProps<Values extends FieldValues> = FieldBinding<
+  Values,
+  string | undefined
+> &
+  LabelledInputProps;
+
 export function TextField<Values extends FieldValues>({
   control,
   name,
-  onChangeText,
   ...inputProps
-}: FieldBinding<Values, string> & LabelledInputProps): React.JSX.Element {
+}: TextFieldProps<Values>): React.JSX.Element {
   const { field, fieldState } = useController({ control, name });
   return (
     <LabelledInput
@@ -108,10 +113,7 @@ export function TextField<Values extends FieldValues>({
       value={field.value}
       errorMessage={fieldState.error?.message}
       onBlur={field.onBlur}
-      onChangeText={text => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
+      onChangeText={field.onChange}
     />
   );
 }

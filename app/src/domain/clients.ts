@@ -1,0 +1,19 @@
+import type { Client } from '@featherline/contract/clients';
+import {
+  formatFullName,
+  formatPhoneNumber,
+} from '@featherline/contract/formatting/text';
+import { getPersonName } from './appointments';
+
+export function getClientName(client: Client): string {
+  return getPersonName({ personName: formatFullName(client) });
+}
+
+export function formatContactDetails(
+  { phone, email }: Client,
+  country: string,
+): string {
+  return [phone && formatPhoneNumber(phone, country), email]
+    .filter(Boolean)
+    .join('\n');
+}

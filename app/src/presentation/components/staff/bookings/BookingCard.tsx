@@ -1,0 +1,67 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import { formatPrice } from '@featherline/contract/formatting/text';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { getPersonName } from '../../../../domain/appointments';
+import {
+  formatZonedDateTime,
+  formatZonedTimeRange,
+} from '../../../../domain/zonedTime';
+import { useStudio } from '../../../hooks/useStudio';
+import { StatusBadge } from '../../appointments/StatusBadge';
+import { Card } from '../../common/Card';
+import { Column, Row } from '../../common/Flex';
+import { Caption, Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { PatchTestBadge } from './PatchTestBadge';
+
+interface BookingCardProps extends PropsWithChildren {
+  appointment: Appointment;
+  showsDate?: boolean;
+}
+
+/** An appointment as staff see it in a list. `children` are its actions. */
+export function BookingCard({
+  appointment,
+  showsDate,
+  children,
+}: BookingCardProps): React.JSX.Element {
+  const navigation = useNavigation();
+  const { timeZone } = useStudio();
+  const { id: appointmentId, start, end, notes } = appointment;
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('StaffAppointment', { appointmentId })
+        }
+      >
+        <Row align="flex-start">
+          <Column fill gap="xs" align="flex-start">
+            <Text variant="captionBold" color="primary">
+              {showsDate
+                ? formatZonedDateTime(start, timeZone)
+                : formatZonedTimeRange(start, end, timeZone)}
+            </Text>
+            <Text variant="heading">{getPersonName(appointment)}</Text>
+            <Caption>
+              {appointment.serviceName} with {appointment.staffName}
+            </Caption>
+            {notes !== '' && <Caption color="text">“{notes}”</Caption>}
+            <PatchTestBadge status={appointment.patchTestStatus} />
+          </Column>
+          <Column gap="sm" align="flex-end">
+            <Text variant="bodyBold">
+              {formatPrice(appointment.priceCents)}
+            </Text>
+            {appointment.status !== 'booked' && (
+              <StatusBadge appointment={appointment} />
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { joinDetails } from '@featherline/contract/formatting/text';
+import { getPersonName } from '../../../../domain/appointments';
+import { formatServiceTerms } from '../../../../domain/services';
+import { formatZonedDateTime } from '../../../../domain/zonedTime';
+import { showToast } from '../../../components/common/ToastHost';
+import {
+  type BookingTime,
+  BookingTimeForm,
+} from '../../../components/staff/bookings/BookingTimeForm';
+import { useCreateStaffBooking } from '../../../hooks/staff/useStaffAppointments';
+import { useActiveStaffMembers } from '../../../hooks/staff/useStaffMembers';
+import { useToday } from '../../../hooks/useServerTime';
+import { useService } from '../../../hooks/useServices';
+import { useStudio } from '../../../hooks/useStudio';
+import type { StackScreenProps } from '../../../navigation/routes';
+
+export function StaffBookTimeScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StaffBookTime'>): React.JSX.Element {
+  const { clientId, personId, serviceId, date, staffId } = route.params;
+  const { timeZone } = useStudio();
+  const today = useToday();
+  const service = useService(serviceId);
+  const firstStaffMember = useActiveStaffMembers().find(({ serviceIds }) =>
+    serviceIds.includes(serviceId),
+  );
+  const createBooking = useCreateStaffBooking();
+
+  async function submitBooking(bookingTime: BookingTime): Promise<void> {
+    const appointment = await createBooking.mutateAsync({
+      ...bookingTime,
+      ownerId: clientId,
+      personId,
+      serviceId,
+    });
+    showToast(
+      `${getPersonName(appointment)} is booked for ${formatZonedDateTime(appointment.start, timeZone)}`,
+    );
+    navigation.popToTop();
+  }
+
+  return (
+    <BookingTimeForm
+      title="Pick a time"
+      subtitle={
+        service && joinDetails(service.name, formatServiceTerms(service))
+      }
+      clientId={clientId}
+      slotsQuery={{ serviceId, personId }}
+      initialValues={{
+        staffId: staffId ?? firstStaffMember?.id ?? '',
+        date: date ?? today,
+        start: '',
+      }}
+      hasNotes
+      submitLabel="Book visit"
+      onSubmit={submitBooking}
+    />
+  );
+}
