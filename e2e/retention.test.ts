@@ -15,7 +15,7 @@ test('rebooking takes three taps', async ({ backend, openPhone }) => {
     });
   });
 
-  await phone.pressButton(/Your lash fill is due around Feb 10/);
+  await phone.pressButton(/Your lash fill is due around Feb\s10/);
   await phone.pressButton('10:00 AM');
   await phone.pressButton('Confirm');
 

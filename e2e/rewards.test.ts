@@ -13,7 +13,7 @@ test('completing a $60 visit adds 60 points and a "Visit" entry', async ({
   await studio.bookAsStaff(client, '2027-02-02 07:00');
   const staffPhone = await openPhone(studio.owner);
 
-  await staffPhone.pressButton('Completed');
+  await staffPhone.pressButton('Mark completed');
   await expect(staffPhone.getByRole('button', 'No-show')).toBeHidden();
 
   const clientPhone = await openPhone(client);

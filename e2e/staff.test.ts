@@ -41,10 +41,11 @@ test('a day off shows its bookings, and staff reassign, move and cancel them', a
   backend,
   openPhone,
 }) => {
-  const { owner, bookAsStaff } = await backend.openStudio();
+  const { owner, service, bookAsStaff } = await backend.openStudio();
   await owner.sendRequest('POST', '/staff/members', {
     email: 'noor@example.com',
     displayName: 'Noor',
+    serviceIds: [service.id],
   });
   const client = await backend.createClient();
   for (const time of ['09:00', '11:00', '13:00']) {

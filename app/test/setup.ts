@@ -3,6 +3,10 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
@@ -20,12 +24,20 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
-// The query cache's garbage-collection timers would otherwise keep Jest running for five minutes.
+// The query cache's timers outlive a test, and would write its data into the next test's storage.
+const queryTimers = [];
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout(callback, delay) {
+    const timer = setTimeout(callback, delay).unref();
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval,
   clearInterval,
 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  queryTimers.splice(0).forEach(clearTimeout);
+  return AsyncStorage.clear();
+});

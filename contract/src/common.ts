@@ -6,7 +6,7 @@ const EMAIL_MAX_LENGTH = 254;
 const PHONE_MAX_LENGTH = 40;
 
 // PostgreSQL cannot store NUL characters or unpaired surrogates.
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const SUPPORTED_YEAR = /^(19|20)\d\d-/;
 const UNSUPPORTED_YEAR_MESSAGE = 'Enter a year between 1900 and 2099';
 

@@ -26,7 +26,9 @@ export class Phone {
 
   /** Waits until a screen shows with no skeleton and no request in progress. */
   async waitUntilLoaded() {
-    await expect(this.page.getByRole('button').first()).toBeVisible();
+    await expect(
+      this.getByRole('button').or(this.getByRole('tab')).first(),
+    ).toBeVisible();
     await expect.poll(() => this.pendingRequests.size).toBe(0);
     await expect(this.getByRole('progressbar', 'Loading')).toHaveCount(0);
   }

@@ -13,7 +13,5 @@ export function formatContactDetails(
   { phone, email }: Client,
   country: string,
 ): string {
-  return [phone && formatPhoneNumber(phone, country), email]
-    .filter(Boolean)
-    .join('\n');
+  return [formatPhoneNumber(phone, country), email].filter(Boolean).join('\n');
 }

@@ -114,6 +114,7 @@ describe('the iOS project', () => {
     ).toEqual([
       'DeviceID',
       'EmailAddress',
+      'Health',
       'Name',
       'OtherDataTypes',
       'OtherUserContent',

@@ -10,6 +10,7 @@ const formatsByStyle = {
   weekday: 'ddd',
   dayOfMonth: 'D',
   month: 'MMM',
+  year: 'YYYY',
   monthAndYear: 'MMMM YYYY',
   monthAndDay: 'MMM D',
   short: 'ddd, MMM D',
@@ -21,7 +22,7 @@ const formatsByStyle = {
 export type DateStyle = keyof typeof formatsByStyle;
 
 export function formatDate(date: string, style: DateStyle): string {
-  return moment.utc(date, DATE_FORMAT).format(formatsByStyle[style]);
+  return moment.utc(Date.parse(date)).format(formatsByStyle[style]);
 }
 
 export function formatRelativeDate(date: string, today: string): string {

@@ -44,11 +44,14 @@ export function getInitials(name: string): string {
     .join('');
 }
 
-/** Formats an E.164 number, nationally when it can belong to `country`. */
+/** Formats an E.164 number, nationally when it can belong to `country`. No number gives ''. */
 export function formatPhoneNumber(
-  phoneNumber: string,
+  phoneNumber: string | null | undefined,
   country: string,
 ): string {
+  if (!phoneNumber) {
+    return '';
+  }
   const parsedNumber = parsePhoneNumberFromString(phoneNumber);
   const isNational = parsedNumber
     ?.getPossibleCountries()

@@ -1,12 +1,13 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-const UNIQUE_VIOLATION_CODE = '23505';
+export const FOREIGN_KEY_VIOLATION = '23503';
+export const UNIQUE_VIOLATION = '23505';
 
-export function isUniqueViolation(error: unknown): boolean {
+export function hasSqlState(error: unknown, sqlState: string): boolean {
   return (
     error instanceof DrizzleQueryError &&
     error.cause instanceof pg.DatabaseError &&
-    error.cause.code === UNIQUE_VIOLATION_CODE
+    error.cause.code === sqlState
   );
 }

@@ -27,6 +27,10 @@ export function createServer(context: ServerContext): Server {
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'This address does not exist');
   });
+  // The phone's HTTP cache would otherwise keep an account's data after sign-out.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   server.addHook('onResponse', async (request, reply) => {
     request.log.info(
       {

@@ -3,6 +3,7 @@ import {
   statusByErrorCode,
 } from '@featherline/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { FOREIGN_KEY_VIOLATION, hasSqlState } from '../db/errors';
 import { ApiError } from './ApiError';
 
 export const BODY_LIMIT_KIB = 64;
@@ -24,6 +25,12 @@ function buildErrorBody(error: FastifyError | ApiError): ErrorBody {
     return {
       code: 'body_too_large',
       message: `A request can be at most ${BODY_LIMIT_KIB} KiB`,
+    };
+  }
+  if (hasSqlState(error, FOREIGN_KEY_VIOLATION)) {
+    return {
+      code: 'not_found',
+      message: 'Something that this needs was just deleted',
     };
   }
   if (error.statusCode && error.statusCode < 500) {

@@ -42,6 +42,10 @@ export function deleteAccount(
       .update(appointments)
       .set({ notes: '' })
       .where(and(isOwnAppointment, ne(appointments.notes, '')));
+    await transaction
+      .update(staffMembers)
+      .set({ displayName: 'Former artist', isAdmin: false })
+      .where(eq(staffMembers.userId, userId));
     await transaction.delete(users).where(eq(users.id, userId));
 
     // Cancelling last keeps the client's name out of the messages to the artists.

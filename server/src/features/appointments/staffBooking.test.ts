@@ -9,6 +9,7 @@ import {
 import {
   createBookableStudio,
   createClient,
+  createService,
   createStaffMember,
 } from '../../../test/factories';
 import { parseStudioTime } from '../../../test/studioTime';
@@ -48,6 +49,14 @@ describe('booking', () => {
     await bookAppointment(await createClient(), service, '2027-01-12 10:00');
 
     expect((await postBooking('2027-01-12 11:05')).statusCode).toBe(409);
+  });
+
+  test('refuses a service that the staff member does not offer', async () => {
+    const { id: serviceId } = await createService({ name: 'Lash Lift' });
+
+    expect(
+      (await postBooking('2027-01-12 10:00', { serviceId })).json().message,
+    ).toBe('Maya doesn’t offer Lash Lift');
   });
 
   test('refuses an inactive staff member', async () => {

@@ -59,6 +59,17 @@ async function insertStaffBooking(
       `${staffMember.displayName} is no longer on the team`,
     );
   }
+  const keepsStaffMember =
+    staffMember.id === subject.replacedAppointment?.staffId;
+  if (
+    !keepsStaffMember &&
+    !staffMember.serviceIds.includes(booking.serviceId)
+  ) {
+    throw new ApiError(
+      'staff_member_unavailable',
+      `${staffMember.displayName} doesn’t offer ${booking.serviceName}`,
+    );
+  }
   const times = computeAppointmentTimes(booking.startAt, booking.durationMin);
   const overlapCount = await transaction.$count(
     appointments,

@@ -17,15 +17,13 @@ export function requireAuthentication(
   context: ServerContext,
 ): void {
   scope.decorateRequest('user');
-  scope.addHook('onRequest', async (request, reply) => {
+  scope.addHook('onRequest', async request => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     const user = token ? await authenticateToken(context, token) : undefined;
     if (!user) {
       throw new ApiError('unauthenticated', 'Please sign in again');
     }
     request.user = user;
-    // The phone's HTTP cache would otherwise keep the account's data after sign-out.
-    reply.header('cache-control', 'no-store');
   });
 }
 

@@ -6,7 +6,7 @@ import {
   runTransaction,
   type Transaction,
 } from '../../db/connection';
-import { isUniqueViolation } from '../../db/errors';
+import { hasSqlState, UNIQUE_VIOLATION } from '../../db/errors';
 import { getOnlyRow } from '../../db/rows';
 import { type UserRow, users } from '../../db/schema/accounts';
 import { staffMembers } from '../../db/schema/studio';
@@ -107,7 +107,9 @@ export function updateClientRecord(
           .returning(clientColumns),
       );
     } catch (error) {
-      throw isUniqueViolation(error) ? createDuplicateError(values) : error;
+      throw hasSqlState(error, UNIQUE_VIOLATION)
+        ? createDuplicateError(values)
+        : error;
     }
   });
 }

@@ -68,11 +68,7 @@ async function sendMessage(
     const { name, address, phone, country } = await getStudioSettings(
       context.db,
     );
-    const signature = [
-      name,
-      address,
-      phone && formatPhoneNumber(phone, country),
-    ]
+    const signature = [name, address, formatPhoneNumber(phone, country)]
       .filter(Boolean)
       .join('\n');
     await context.emailSender.send({

@@ -4,6 +4,7 @@ import {
   createBookableStudio,
   createFamilyMember,
   createService,
+  createStaffMember,
 } from '../../../test/factories';
 import { readSuccessBody } from '../../../test/responses';
 
@@ -17,6 +18,14 @@ beforeEach(async () => {
   });
   ({ client, service, staff } = studio);
 });
+
+async function createOfferedService(category) {
+  const otherService = await createService({ category });
+  return {
+    serviceId: otherService.id,
+    staffId: (await createStaffMember(otherService)).id,
+  };
+}
 
 async function getSuggestion() {
   return readSuccessBody(await client.get('/suggestion')).suggestion;
@@ -79,8 +88,9 @@ describe('two weeks after a completed visit', () => {
       'the person has an upcoming appointment in the category',
       async () =>
         bookAsStaff(
-          { ...studio, service: await createService({ category: 'lash' }) },
+          studio,
           '2027-02-01 10:00',
+          await createOfferedService('lash'),
         ),
     ],
     [
@@ -108,10 +118,7 @@ describe('two weeks after a completed visit', () => {
   });
 
   test.each([
-    [
-      'in another category',
-      async () => ({ serviceId: (await createService()).id }),
-    ],
+    ['in another category', () => createOfferedService('brow')],
     [
       'for another person',
       async () => ({ personId: (await createFamilyMember(client)).id }),

@@ -40,7 +40,7 @@ export function AccountSummary(): React.JSX.Element {
         <Column fill gap="none">
           <Text variant="heading">{formatFullName(user)}</Text>
           <Text color="secondaryText">
-            {user.email ?? formatPhoneNumber(user.signInPhone ?? '', country)}
+            {user.email ?? formatPhoneNumber(user.signInPhone, country)}
           </Text>
         </Column>
       </Row>

@@ -1,7 +1,9 @@
+import { formatPhoneNumber } from '@featherline/contract/formatting/text';
 import { type Profile, profileSchema } from '@featherline/contract/users';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useCurrentUser } from '../../hooks/useAccount';
+import { useStudio } from '../../hooks/useStudio';
 import { phoneInputProps, TextField } from '../forms/TextField';
 import { BirthdayField } from './BirthdayField';
 
@@ -10,12 +12,13 @@ type ProfileForm = UseFormReturn<Profile, unknown, Profile>;
 export function useProfileForm(): ProfileForm {
   const { firstName, lastName, phone, birthday, remindersOn } =
     useCurrentUser();
+  const { country } = useStudio();
   return useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       firstName,
       lastName,
-      phone: phone ?? '',
+      phone: formatPhoneNumber(phone, country),
       birthday,
       remindersOn,
     },

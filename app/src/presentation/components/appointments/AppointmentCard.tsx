@@ -2,6 +2,7 @@ import type { Appointment } from '@featherline/contract/appointments';
 import { formatStudioDate } from '@featherline/contract/formatting/studioTime';
 import { getLocalDate } from '@featherline/contract/time/localTime';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { getServerTime } from '../../../data/serverClock';
 import {
   getPersonName,
   isFamilyAppointment,
@@ -18,18 +19,18 @@ import { StatusBadge } from './StatusBadge';
 
 interface AppointmentCardProps {
   appointment: Appointment;
-  /** Defaults to true for a family member's appointment. */
-  showPerson?: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function AppointmentCard({
   appointment,
-  showPerson = isFamilyAppointment(appointment),
+
   onPress,
 }: AppointmentCardProps): React.JSX.Element {
   const { timeZone } = useStudio();
   const { start } = appointment;
+  const year = formatStudioDate(start, timeZone, 'year');
+  const currentYear = formatStudioDate(getServerTime(), timeZone, 'year');
 
   return (
     <Card onPress={onPress}>
@@ -38,19 +39,18 @@ export function AppointmentCard({
         <Column fill gap="xs">
           <Text variant="bodyBold">{appointment.serviceName}</Text>
           <Caption>
+            {year !== currentYear && `${year} · `}
             {formatStudioDate(start, timeZone, 'weekday')}{' '}
             {formatZonedTime(start, timeZone)} with {appointment.staffName}
           </Caption>
           <Row wrap gap="xs">
             <StatusBadge appointment={appointment} />
-            {showPerson && (
+            {isFamilyAppointment(appointment) && (
               <Badge label={`For ${getPersonName(appointment)}`} />
             )}
           </Row>
         </Column>
-        {onPress && (
-          <Icon icon={ChevronRight} color="secondaryText" size={18} />
-        )}
+        <Icon icon={ChevronRight} color="secondaryText" size={18} />
       </Row>
     </Card>
   );

@@ -23,7 +23,7 @@ export function PatchTestNotice({
         <Notice
           tone="warning"
           title="Patch test needed"
-          message={`Please come in for a quick skin test at least ${PATCH_TEST_WAIT_HOURS} hours before this visit. Call us to arrange it. One test lasts ${PATCH_TEST_VALID_MONTHS} months.`}
+          message={`This service needs a quick skin test at least ${PATCH_TEST_WAIT_HOURS} hours beforehand. Please call us to arrange one. It lasts ${PATCH_TEST_VALID_MONTHS} months.`}
         >
           {callButton}
         </Notice>

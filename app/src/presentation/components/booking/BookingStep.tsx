@@ -4,14 +4,28 @@ import { Column } from '../common/Flex';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen, type ScreenProps } from '../layout/Screen';
+import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+import { useSheetState } from '../sheets/useSheetState';
 
 const STEP_COUNT = 4;
 
+interface BookingStepProps extends ScreenProps {
+  stepNumber: number;
+  /** Makes the close button ask first. */
+  hasNotes?: boolean;
+}
+
 export function BookingStep({
   stepNumber,
+  hasNotes,
   ...screenProps
-}: ScreenProps & { stepNumber: number }): React.JSX.Element {
+}: BookingStepProps): React.JSX.Element {
   const navigation = useNavigation();
+  const closeSheet = useSheetState();
+
+  function closeBooking(): void {
+    navigation.dispatch(StackActions.popToTop());
+  }
   return (
     <Screen
       {...screenProps}
@@ -26,8 +40,18 @@ export function BookingStep({
           <IconButton
             icon={X}
             label="Close booking"
-            onPress={() => navigation.dispatch(StackActions.popToTop())}
+            onPress={hasNotes ? closeSheet.open : closeBooking}
           />
+          {closeSheet.isOpen && (
+            <ConfirmationSheet
+              title="Leave without booking?"
+              message="Your notes won’t be saved."
+              confirmLabel="Leave"
+              dismissLabel="Keep booking"
+              onConfirm={closeBooking}
+              onClose={closeSheet.close}
+            />
+          )}
         </>
       }
     />

@@ -1,3 +1,4 @@
+import { HOLD_DURATION_MINUTES } from '@featherline/contract/appointments';
 import { formatCountdown } from '@featherline/contract/formatting/text';
 import Timer from 'lucide-react-native/icons/timer';
 import { useRemainingSeconds } from '../../hooks/useServerTime';
@@ -10,7 +11,10 @@ export function HoldCountdown({
 }: {
   expiresAt: string;
 }): React.JSX.Element {
-  const remainingSeconds = useRemainingSeconds(Date.parse(expiresAt));
+  const remainingSeconds = Math.min(
+    useRemainingSeconds(Date.parse(expiresAt)),
+    HOLD_DURATION_MINUTES * 60,
+  );
 
   return remainingSeconds > 0 ? (
     <Row accessible role="timer">

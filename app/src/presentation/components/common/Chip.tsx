@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
@@ -19,6 +20,7 @@ export function Chip({
   onPress,
 }: ChipProps): React.JSX.Element {
   const styles = useStyles();
+  const contentColor = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       role={role}
@@ -26,8 +28,10 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {isSelected && <Icon icon={Check} size={16} />}
-      <Text variant="captionBold" color={isSelected ? 'primary' : 'text'}>
+      {role === 'checkbox' && (
+        <Icon icon={isSelected ? Check : Plus} color={contentColor} size={16} />
+      )}
+      <Text variant="captionBold" color={contentColor}>
         {label}
       </Text>
     </Touchable>
@@ -47,6 +51,6 @@ const useStyles = createStyles(colors => ({
   },
   selected: {
     borderColor: colors.primary,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.primary,
   },
 }));

@@ -22,6 +22,8 @@ import { Caption, Text } from '../common/Text';
 import { showErrorToast } from '../common/ToastHost';
 import { Touchable } from '../common/Touchable';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeSuggestion(
   suggestion: Suggestion,
   today: string,
@@ -38,8 +40,12 @@ function describeSuggestion(
       subtitle: `Rate it and earn ${REVIEW_POINTS} points`,
     };
   }
+  const dueDate = formatDate(suggestion.dueDate, 'monthAndDay').replace(
+    ' ',
+    NO_BREAK_SPACE,
+  );
   return {
-    title: `${possessive ?? 'Your'} ${service} ${suggestion.dueDate < today ? 'was' : 'is'} due around ${formatDate(suggestion.dueDate, 'monthAndDay')}`,
+    title: `${possessive ?? 'Your'} ${service} ${suggestion.dueDate < today ? 'was' : 'is'} due around ${dueDate}`,
     subtitle: `See times with ${appointment.staffName}`,
   };
 }

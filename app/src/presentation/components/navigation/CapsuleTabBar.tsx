@@ -43,6 +43,7 @@ function CapsuleTabBar({
       ]}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.capsule}>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
@@ -94,6 +95,15 @@ const useStyles = createStyles(colors => ({
     bottom: 0,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
+  },
+  // Hides scrolled content below the capsule's centre line.
+  backdrop: {
+    position: 'absolute',
+    top: spacing.xxl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
   capsule: {
     flexDirection: 'row',

@@ -55,6 +55,7 @@ export function BookConfirmScreen({
   return (
     <BookingStep
       stepNumber={4}
+      hasNotes={notes !== hold.notes}
       title="Confirm your visit"
       footer={
         <>

@@ -59,7 +59,10 @@ export function BookingTimeForm({
   ...screenProps
 }: BookingTimeFormProps): React.JSX.Element {
   const { timeZone } = useStudio();
-  const team = useActiveStaffMembers();
+  const team = useActiveStaffMembers().filter(
+    ({ id, serviceIds }) =>
+      id === initialValues.staffId || serviceIds.includes(slotsQuery.serviceId),
+  );
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...initialValues, notes: '' },

@@ -1,5 +1,4 @@
 import type { Appointment } from '@featherline/contract/appointments';
-import Check from 'lucide-react-native/icons/check';
 import { useAppointmentAction } from '../../../hooks/staff/useStaffAppointments';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Flex';
@@ -23,8 +22,7 @@ export function OutcomeButtons({
     <Row wrap gap="sm">
       <Button
         {...buttonProps}
-        label="Completed"
-        icon={Check}
+        label="Mark completed"
         onPress={() => action.mutate('complete', { onError: showErrorToast })}
       />
       <Button

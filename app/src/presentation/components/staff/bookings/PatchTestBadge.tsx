@@ -1,6 +1,7 @@
 import type { PatchTestStatus } from '@featherline/contract/patchTests';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Badge, type BadgeProps } from '../../common/Badge';
+import { Row } from '../../common/Flex';
 
 const badgesByStatus: Partial<Record<PatchTestStatus, BadgeProps>> = {
   required: { label: 'Patch test needed', tone: 'warning' },
@@ -13,5 +14,11 @@ export function PatchTestBadge({
   status: PatchTestStatus;
 }): React.ReactNode {
   const badge = badgesByStatus[status];
-  return badge && <Badge {...badge} icon={CircleAlert} />;
+  return (
+    badge && (
+      <Row>
+        <Badge {...badge} icon={CircleAlert} />
+      </Row>
+    )
+  );
 }

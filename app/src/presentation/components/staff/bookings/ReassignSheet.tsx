@@ -1,5 +1,4 @@
 import type { Appointment } from '@featherline/contract/appointments';
-import { joinDetails } from '@featherline/contract/formatting/text';
 import type { Gap } from '@featherline/contract/schedule';
 import type { StaffMember } from '@featherline/contract/staffMembers';
 import { getLocalDate } from '@featherline/contract/time/localTime';
@@ -34,11 +33,7 @@ function describeAvailability(
       gap.start <= appointment.start &&
       appointment.end <= gap.end,
   );
-  return joinDetails(
-    isFree ? 'Free at this time' : 'Busy or off at this time',
-    !staffMember.serviceIds.includes(appointment.serviceId) &&
-      'Doesn’t offer this service',
-  );
+  return isFree ? 'Free at this time' : 'Busy or off at this time';
 }
 
 export function ReassignSheet({
@@ -47,7 +42,8 @@ export function ReassignSheet({
 }: ReassignSheetProps): React.JSX.Element {
   const { timeZone } = useStudio();
   const otherStaffMembers = useActiveStaffMembers().filter(
-    ({ id }) => id !== appointment.staffId,
+    ({ id, serviceIds }) =>
+      id !== appointment.staffId && serviceIds.includes(appointment.serviceId),
   );
   const scheduleQuery = useDaySchedule({
     date: getLocalDate(appointment.start, timeZone),
@@ -59,7 +55,7 @@ export function ReassignSheet({
       <Text color="secondaryText">
         {otherStaffMembers.length > 0
           ? `The visit stays on ${formatZonedDateTime(appointment.start, timeZone)}.`
-          : 'There’s no other artist on the team.'}
+          : 'No other artist offers this service.'}
       </Text>
       <QueryBoundary query={scheduleQuery} skeletonHeights={[140]}>
         {({ gaps }) => (

@@ -2,6 +2,7 @@ import {
   type ClientRecord,
   clientRecordSchema,
 } from '@featherline/contract/clients';
+import { formatPhoneNumber } from '@featherline/contract/formatting/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -11,6 +12,7 @@ import {
   TextField,
 } from '../../../components/forms/TextField';
 import { useSaveClientRecord } from '../../../hooks/staff/useClients';
+import { useStudio } from '../../../hooks/useStudio';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 export function ClientFormScreen({
@@ -18,13 +20,14 @@ export function ClientFormScreen({
   route,
 }: StackScreenProps<'ClientForm'>): React.JSX.Element {
   const { client, booking } = route.params;
+  const { country } = useStudio();
   const saveRecord = useSaveClientRecord(client?.id);
   const form = useForm({
     resolver: zodResolver(clientRecordSchema),
     defaultValues: {
       firstName: client?.firstName ?? '',
       lastName: client?.lastName ?? '',
-      phone: client?.phone ?? '',
+      phone: formatPhoneNumber(client?.phone, country),
       email: client?.email ?? '',
     },
   });

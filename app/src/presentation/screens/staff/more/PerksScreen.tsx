@@ -21,7 +21,7 @@ export function PerksScreen({
   return (
     <Screen
       title="Perks"
-      subtitle="Each tier also gets the perks below it."
+      subtitle="Higher tiers keep the lower tiers’ perks."
       titleAction={<AddButton label="New perk" onPress={openForm} />}
       isRefreshable
     >

@@ -43,7 +43,7 @@ export function StudioFormScreen({
       address,
       cancellationPolicy,
       latePolicy,
-      phone: phone ? formatPhoneNumber(phone, country) : '',
+      phone: formatPhoneNumber(phone, country),
       coordinates:
         latitude === null || longitude === null
           ? ''

@@ -78,13 +78,13 @@ export function TimeOffFormScreen({
         control={form.control}
         name="start"
         label="From"
-        placeholder="1:00 PM"
+        placeholder="For example, 1 PM"
       />
       <TimeField
         control={form.control}
         name="end"
         label="Until"
-        placeholder="3:30 PM"
+        placeholder="For example, 3:30 PM"
       />
       <TextField
         control={form.control}
