@@ -40,9 +40,14 @@ export const browStyleSchema = z.object({
 });
 export type BrowStyle = z.infer<typeof browStyleSchema>;
 
-export const browTryOnSchema = browStyleSchema.extend({
-  id: idSchema,
+export const createBrowTryOnSchema = browStyleSchema.extend({
   faceShape: faceShapeSchema,
+});
+export type CreateBrowTryOnRequest = z.infer<typeof createBrowTryOnSchema>;
+
+export const browTryOnSchema = createBrowTryOnSchema.extend({
+  id: idSchema,
+  /** The first active service in menu order that is tagged with `shapeId`. */
   recommendedServiceId: idSchema.nullable(),
   createdAt: instantSchema,
 });
