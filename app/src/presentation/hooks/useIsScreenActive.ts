@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Whether the screen is focused and the app is in the foreground. */
+export function useIsScreenActive(): boolean {
+  const appState = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState,
+  );
+  return useIsFocused() && appState === 'active';
+}
