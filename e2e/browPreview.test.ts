@@ -101,11 +101,11 @@ test('dragging a thumbnail to the middle selects its shape', async () => {
     .getByRole('slider', 'Brow shape')
     .boundingBox();
 
-  await mouse.move(x + width / 2, y + 20);
+  await mouse.move(x + 2.5 * width, y + 20);
   await mouse.down();
-  await mouse.move(x + 15, y + 20, { steps: 10 });
+  await mouse.move(x + width / 2, y + 20, { steps: 10 });
   // Ends slowly, so that the carousel has no momentum.
-  await mouse.move(x + 10, y + 20, { steps: 25 });
+  await mouse.move(x + width / 2 - 5, y + 20, { steps: 25 });
   await mouse.up();
 
   await expectSelectedShape('Natural');

@@ -52,62 +52,63 @@ export function ShapeCarousel({
     carouselRef.current?.scrollTo({ index, animated: true });
   }
 
-  // The carousel hides all but its current item from screen readers, so it is one adjustable control.
+  // The carousel hides all but its current item from screen readers, so they adjust the selection frame instead.
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label="Brow shape"
-      aria-valuemin={1}
-      aria-valuemax={SHAPE_IDS.length}
-      aria-valuenow={selectedIndex + 1}
-      aria-valuetext={labelsByBrowShape[shapeId]}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-        selectIndex(
-          (selectedIndex + step + SHAPE_IDS.length) % SHAPE_IDS.length,
-        );
-      }}
-    >
-      <View style={styles.selection} />
-      <Carousel
-        ref={carouselRef}
-        loop
-        data={SHAPE_IDS}
-        defaultIndex={initialIndex}
-        itemSize={ITEM_WIDTH}
-        itemAnimation={centerItem}
-        snapMode="nearest"
-        animation={{ type: 'timing', duration: 250 }}
-        style={{ width, height: ITEM_HEIGHT }}
-        onSnapToItem={index => onChange(getItem(SHAPE_IDS, index))}
-        renderItem={({ item, index }) => {
-          const colorName = item === shapeId ? 'primary' : 'text';
-          return (
-            // Unlike React Native's, this Pressable takes part in the carousel's gesture arbitration.
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              style={({ pressed }) => [
-                styles.item,
-                pressed && styles.pressedItem,
-              ]}
-              onPress={() => selectIndex(index)}
-            >
-              <BrowThumbnail shapeId={item} color={colors[colorName]} />
-              <Text
-                variant="tabLabel"
-                color={colorName}
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              >
-                {labelsByBrowShape[item]}
-              </Text>
-            </Pressable>
+    <View>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Brow shape"
+        aria-valuemin={1}
+        aria-valuemax={SHAPE_IDS.length}
+        aria-valuenow={selectedIndex + 1}
+        aria-valuetext={labelsByBrowShape[shapeId]}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+          selectIndex(
+            (selectedIndex + step + SHAPE_IDS.length) % SHAPE_IDS.length,
           );
         }}
+        style={styles.selection}
       />
+      <View aria-hidden>
+        <Carousel
+          ref={carouselRef}
+          loop
+          data={SHAPE_IDS}
+          defaultIndex={initialIndex}
+          itemSize={ITEM_WIDTH}
+          itemAnimation={centerItem}
+          snapMode="nearest"
+          animation={{ type: 'timing', duration: 250 }}
+          style={{ width, height: ITEM_HEIGHT }}
+          onSnapToItem={index => onChange(getItem(SHAPE_IDS, index))}
+          renderItem={({ item, index }) => {
+            const colorName = item === shapeId ? 'primary' : 'text';
+            return (
+              // Unlike React Native's, this Pressable takes part in the carousel's gesture arbitration.
+              <Pressable
+                tabIndex={-1}
+                style={({ pressed }) => [
+                  styles.item,
+                  pressed && styles.pressedItem,
+                ]}
+                onPress={() => selectIndex(index)}
+              >
+                <BrowThumbnail shapeId={item} color={colors[colorName]} />
+                <Text
+                  variant="tabLabel"
+                  color={colorName}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
+                  {labelsByBrowShape[item]}
+                </Text>
+              </Pressable>
+            );
+          }}
+        />
+      </View>
     </View>
   );
 }
