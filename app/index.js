@@ -4,6 +4,8 @@ import { App } from './src/App';
 import { synchronizeInBackground } from './src/data/deviceSync/synchronizeDevice';
 import { registerBackgroundRefresh } from './src/services/backgroundRefresh';
 import { getApiUrl } from './src/services/buildSettings';
+import { nativeCamera } from './src/services/camera/nativeCamera';
+import { nativePhotoLibrary } from './src/services/camera/nativePhotoLibrary';
 import { keychainTokenStorage } from './src/services/keychainTokenStorage';
 import { nativeCalendar } from './src/services/nativeCalendar';
 import { NativeDatePicker } from './src/services/NativeDatePicker';
@@ -21,6 +23,8 @@ const deviceAdapters = {
   calendar: nativeCalendar,
   location: nativeLocation,
   notifications: nativeNotifications,
+  camera: nativeCamera,
+  photoLibrary: nativePhotoLibrary,
   DatePicker: NativeDatePicker,
   StudioMap: getStudioMap(),
 };

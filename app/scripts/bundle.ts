@@ -28,6 +28,7 @@ function buildBundle(platform: string): void {
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
+      `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
@@ -38,7 +39,15 @@ function buildBundle(platform: string): void {
     require.resolve(
       `hermes-compiler/hermesc/${hermesCompilerByPlatform[process.platform]}`,
     ),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     { stdio: 'inherit' },
   );
 

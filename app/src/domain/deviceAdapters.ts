@@ -3,6 +3,7 @@ import type {
   PushPayload,
 } from '@featherline/contract/notifications';
 import type { ComponentType } from 'react';
+import type { DeviceCamera, PhotoLibrary } from './brows/adapters';
 
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -88,6 +89,8 @@ export interface DeviceAdapters {
   calendar: DeviceCalendar;
   location: DeviceLocation;
   notifications: DeviceNotifications;
+  camera: DeviceCamera;
+  photoLibrary: PhotoLibrary;
   DatePicker: ComponentType<DatePickerProps>;
   /** Null when the phone cannot show a map. */
   StudioMap: ComponentType<StudioMapProps> | null;

@@ -7,6 +7,7 @@ import {
   registerSignInRoutes,
   registerSignOutRoute,
 } from '../features/auth/routes';
+import { registerBrowTryOnRoutes } from '../features/browTryOns/routes';
 import { registerStaffClientRoutes } from '../features/clients/routes';
 import { registerFamilyRoutes } from '../features/family/routes';
 import { registerHealthRoute } from '../features/health/routes';
@@ -48,6 +49,7 @@ function registerPublicRoutes(server: Server, context: ServerContext): void {
 function registerClientRoutes(server: Server, context: ServerContext): void {
   registerAppointmentRoutes(server, context);
   registerAccountRoutes(server, context);
+  registerBrowTryOnRoutes(server, context);
   registerFamilyRoutes(server, context);
   registerNotificationRoutes(server, context);
   registerReviewRoutes(server, context);

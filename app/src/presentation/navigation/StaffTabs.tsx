@@ -5,8 +5,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import {
+  CapsuleTabBar,
   createTabOptions,
-  renderCapsuleTabBar,
 } from '../components/navigation/CapsuleTabBar';
 import { useDeviceSync } from '../hooks/useDeviceSync';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
@@ -24,7 +24,7 @@ export function StaffTabs(): React.JSX.Element {
   useNotificationTaps();
 
   return (
-    <Tabs.Navigator tabBar={renderCapsuleTabBar}>
+    <Tabs.Navigator tabBar={tabBarProps => <CapsuleTabBar {...tabBarProps} />}>
       <Tabs.Screen
         name="Today"
         component={TodayScreen}

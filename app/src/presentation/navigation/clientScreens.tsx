@@ -11,6 +11,7 @@ import { BookedScreen } from '../screens/booking/BookedScreen';
 import { BookPersonScreen } from '../screens/booking/BookPersonScreen';
 import { BookServiceScreen } from '../screens/booking/BookServiceScreen';
 import { BookTimeScreen } from '../screens/booking/BookTimeScreen';
+import { BrowRecommendationScreen } from '../screens/brows/BrowRecommendationScreen';
 import { FamilyMemberFormScreen } from '../screens/family/FamilyMemberFormScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { Stack } from './Stack';
@@ -25,6 +26,10 @@ export const clientScreens = (
     <Stack.Screen name="Booked" component={BookedScreen} />
     <Stack.Screen name="Appointment" component={AppointmentScreen} />
     <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
+    <Stack.Screen
+      name="BrowRecommendation"
+      component={BrowRecommendationScreen}
+    />
     <Stack.Screen name="Family" component={FamilyScreen} />
     <Stack.Screen name="FamilyMemberForm" component={FamilyMemberFormScreen} />
     <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />

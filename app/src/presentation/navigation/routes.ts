@@ -1,5 +1,6 @@
 import type { Appointment } from '@featherline/contract/appointments';
 import type { SignInChannel } from '@featherline/contract/auth';
+import type { BrowStyle, FaceShape } from '@featherline/contract/browTryOns';
 import type { Client, ClientPerson } from '@featherline/contract/clients';
 import type { FamilyMember } from '@featherline/contract/familyMembers';
 import type { Perk, PointsChange } from '@featherline/contract/rewards';
@@ -11,6 +12,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type ClientTabRoutes = {
   Home: undefined;
   Visits: undefined;
+  TryBrows: undefined;
   Rewards: undefined;
   Account: undefined;
 };
@@ -43,6 +45,7 @@ export type StackRoutes = {
   Booked: { appointment: Appointment };
   Appointment: { appointmentId: string };
   ReviewForm: { appointment: Appointment };
+  BrowRecommendation: { browStyle: BrowStyle; faceShape: FaceShape };
   Family: undefined;
   FamilyMemberForm: {
     familyMember?: FamilyMember;

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import { StyleSheet } from 'react-native';
 import { useStartBooking } from '../../hooks/useBooking';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -38,6 +40,7 @@ function Shortcut({
 }
 
 export function HomeShortcuts(): React.JSX.Element {
+  const navigation = useNavigation();
   const { bookingOpen } = useStudio();
   const isOffline = useIsOffline();
   const startBooking = useStartBooking();
@@ -49,6 +52,13 @@ export function HomeShortcuts(): React.JSX.Element {
         label="Book"
         disabled={isOffline || !bookingOpen}
         onPress={startBooking}
+      />
+      <Shortcut
+        icon={ScanFace}
+        label="Try brows"
+        onPress={() =>
+          navigation.navigate('ClientTabs', { screen: 'TryBrows' })
+        }
       />
     </Row>
   );

@@ -25,7 +25,7 @@ export function createTabOptions(
   };
 }
 
-function CapsuleTabBar({
+export function CapsuleTabBar({
   state,
   descriptors,
   navigation,
@@ -79,12 +79,6 @@ function CapsuleTabBar({
       </View>
     </View>
   );
-}
-
-export function renderCapsuleTabBar(
-  tabBarProps: BottomTabBarProps,
-): React.JSX.Element {
-  return <CapsuleTabBar {...tabBarProps} />;
 }
 
 const useStyles = createStyles(colors => ({

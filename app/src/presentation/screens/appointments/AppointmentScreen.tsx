@@ -5,6 +5,7 @@ import { AppointmentSummary } from '../../components/appointments/AppointmentSum
 import { ChangeAppointmentButtons } from '../../components/appointments/ChangeAppointmentButtons';
 import { PatchTestNotice } from '../../components/appointments/PatchTestNotice';
 import { StatusBadge } from '../../components/appointments/StatusBadge';
+import { BrowTryOnCard } from '../../components/brows/BrowTryOnCard';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Flex';
 import { LabelledText } from '../../components/common/LabelledText';
@@ -74,6 +75,12 @@ function AppointmentDetails({
           <AppointmentReview appointment={appointment} />
           <LabelledText label="Aftercare" text={appointment.aftercare} />
         </>
+      )}
+      {appointment.browTryOn && (
+        <BrowTryOnCard
+          title="The look you chose"
+          browTryOn={appointment.browTryOn}
+        />
       )}
       <LabelledText label="Your notes" text={appointment.notes} />
       {isUpcoming && <StudioCard />}

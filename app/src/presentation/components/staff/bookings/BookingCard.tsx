@@ -1,14 +1,17 @@
 import type { Appointment } from '@featherline/contract/appointments';
 import { formatPrice } from '@featherline/contract/formatting/text';
 import { useNavigation } from '@react-navigation/native';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { PropsWithChildren } from 'react';
 import { getPersonName } from '../../../../domain/appointments';
+import { labelsByBrowShape } from '../../../../domain/brows/labels';
 import {
   formatZonedDateTime,
   formatZonedTimeRange,
 } from '../../../../domain/zonedTime';
 import { useStudio } from '../../../hooks/useStudio';
 import { StatusBadge } from '../../appointments/StatusBadge';
+import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Column, Row } from '../../common/Flex';
 import { Caption, Text } from '../../common/Text';
@@ -49,6 +52,12 @@ export function BookingCard({
               {appointment.serviceName} with {appointment.staffName}
             </Caption>
             {notes !== '' && <Caption color="text">“{notes}”</Caption>}
+            {appointment.browTryOn && (
+              <Badge
+                icon={ScanFace}
+                label={labelsByBrowShape[appointment.browTryOn.shapeId]}
+              />
+            )}
             <PatchTestBadge status={appointment.patchTestStatus} />
           </Column>
           <Column gap="sm" align="flex-end">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppointmentSummary } from '../../../components/appointments/AppointmentSummary';
 import { StatusBadge } from '../../../components/appointments/StatusBadge';
+import { BrowTryOnCard } from '../../../components/brows/BrowTryOnCard';
 import { RowGroup } from '../../../components/common/Card';
 import { Column } from '../../../components/common/Flex';
 import { LabelledText } from '../../../components/common/LabelledText';
@@ -87,6 +88,12 @@ export function StaffAppointmentScreen({
             <CorrectOutcomeButton appointment={appointment} />
           )}
           <LabelledText label="Client’s note" text={appointment.notes} />
+          {appointment.browTryOn && (
+            <BrowTryOnCard
+              title="The look they chose"
+              browTryOn={appointment.browTryOn}
+            />
+          )}
           {appointment.ownerId && (
             <ClientSection
               clientId={appointment.ownerId}
