@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { idSchema } from './common';
+
 export const statusByErrorCode = {
   invalid_input: 400,
   code_incorrect: 400,
@@ -40,14 +43,13 @@ export type ErrorCode = keyof typeof statusByErrorCode;
 
 export const SLOT_UNAVAILABLE_MESSAGE = 'That time was just booked';
 
-export interface ErrorDetails {
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(statusByErrorCode) as ErrorCode[]),
+  message: z.string(),
   /** The dotted path of the request field that caused the error. */
-  field?: string;
+  field: z.string().optional(),
   /** The appointments that block the request. */
-  appointmentIds?: string[];
-}
-
-export interface ErrorBody extends ErrorDetails {
-  code: ErrorCode;
-  message: string;
-}
+  appointmentIds: z.array(idSchema).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+export type ErrorDetails = Omit<ErrorBody, 'code' | 'message'>;

@@ -40,13 +40,19 @@ import { registerWaitlistRoutes } from '../features/waitlist/routes';
 import { limitRequestRate } from './rateLimit';
 import type { Server } from './server';
 
-function registerPublicRoutes(server: Server, context: ServerContext): void {
+export function registerPublicRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerHealthRoute(server, context);
   registerSignInRoutes(server, context);
   registerStudioRoutes(server, context);
 }
 
-function registerClientRoutes(server: Server, context: ServerContext): void {
+export function registerClientRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerAppointmentRoutes(server, context);
   registerAccountRoutes(server, context);
   registerBrowTryOnRoutes(server, context);
@@ -61,7 +67,10 @@ function registerClientRoutes(server: Server, context: ServerContext): void {
   registerWaitlistRoutes(server, context);
 }
 
-function registerStaffRoutes(server: Server, context: ServerContext): void {
+export function registerStaffRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerStaffAppointmentRoutes(server, context);
   registerPatchTestRoutes(server, context);
   registerScheduleRoutes(server, context);
