@@ -1,0 +1,36 @@
+import dictionary from 'dictionary-en';
+import { vocabularyWords } from './vocabulary';
+
+const MIN_BASE_FORM_LENGTH = 3;
+
+// Each line of a Hunspell dictionary is a word and its affix flags, as in `lash/MDSG`.
+const englishWords =
+  new TextDecoder()
+    .decode(dictionary.dic)
+    .toLowerCase()
+    .match(/^[a-z]+/gm) ?? [];
+const knownWords = new Set([...englishWords, ...vocabularyWords]);
+
+const INFLECTED_WORD = /^(.*?[aeiouy].*?)(ing|ed|es|(?<!s)s)$/;
+
+/** Returns "lash" for "lashes" and "swim" for "swimming". A word with no known base form is returned as it is. */
+export function getBaseForm(word: string): string {
+  const [, stem, suffix] = INFLECTED_WORD.exec(word) ?? [];
+  if (!stem) {
+    return word;
+  }
+  const candidates =
+    suffix === 's'
+      ? [stem]
+      : [`${stem}e`, stem, stem.replace(/i$/, 'y').replace(/(.)\1$/, '$1')];
+  return (
+    candidates.find(
+      candidate =>
+        candidate.length >= MIN_BASE_FORM_LENGTH && knownWords.has(candidate),
+    ) ?? word
+  );
+}
+
+export function isKnownWord(word: string): boolean {
+  return knownWords.has(getBaseForm(word));
+}
