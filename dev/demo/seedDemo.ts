@@ -2,10 +2,12 @@ import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import { getLocalDate } from '@featherline/contract/time/localTime';
 import { sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../server/src/db/connection';
+import { faqEntries } from '../../server/src/db/schema/chat';
 import { migrateDatabase } from '../../server/src/migrate';
 import { StartupError } from '../../server/src/startup';
 import { insertDemoAppointments } from './appointments';
 import { planArtistCalendar, seedClients } from './calendar';
+import { demoFaqEntries } from './faqEntries';
 import { seedPatchTests } from './patchTests';
 import { seedRegularClient } from './regularClient';
 import { DEMO_TIME_ZONE, seedStudio } from './seedStudio';
@@ -49,6 +51,7 @@ export async function seedDemo(db: Database, now: Date): Promise<void> {
       sql`create table ${sql.identifier(MARKER_TABLE)} ()`,
     );
     const artists = await seedStudio(transaction, now);
+    await transaction.insert(faqEntries).values(demoFaqEntries);
     const clientIds = await seedClients(transaction, now);
     const regularAppointments = await seedRegularClient(
       transaction,

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
 import type { ServerContext } from '../../server/src/context';
 import type { Database } from '../../server/src/db/connection';
+import { createRulesAssistant } from '../../server/src/features/assistant/rulesAssistant';
 import { createSmtpEmailSender } from '../../server/src/gateways/emailSender';
 import { createDatabasePushGateway } from '../../server/src/gateways/pushGateway';
 import { createServer } from '../../server/src/http/createServer';
@@ -69,6 +70,7 @@ export async function startDevApi({
           text: payload.body,
         }),
     ),
+    assistant: createRulesAssistant(),
     config: { authSecret: DEV_AUTH_SECRET, trustProxy },
   };
 

@@ -1,6 +1,7 @@
 CREATE TYPE "public"."relation" AS ENUM('child', 'partner', 'parent', 'other');--> statement-breakpoint
 CREATE TYPE "public"."actor" AS ENUM('client', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('held', 'booked', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
+CREATE TYPE "public"."chat_role" AS ENUM('user', 'assistant');--> statement-breakpoint
 CREATE TYPE "public"."message_channel" AS ENUM('email', 'push');--> statement-breakpoint
 CREATE TYPE "public"."patch_test_result" AS ENUM('passed', 'reaction');--> statement-breakpoint
 CREATE TYPE "public"."points_reason" AS ENUM('visit', 'review', 'birthday', 'redeem', 'adjust');--> statement-breakpoint
@@ -98,6 +99,26 @@ CREATE TABLE "brow_try_ons" (
 	"face_shape" text NOT NULL,
 	"recommended_service_id" uuid,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "chat_role" NOT NULL,
+	"text" text NOT NULL,
+	"intent" text,
+	"chips" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "chat_messages_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "faq_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "faq_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"updated_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -264,6 +285,7 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_staff_id_staff_members_i
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_brow_try_on_id_brow_try_ons_id_fk" FOREIGN KEY ("brow_try_on_id") REFERENCES "public"."brow_try_ons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_recommended_service_id_services_id_fk" FOREIGN KEY ("recommended_service_id") REFERENCES "public"."services"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_token_id_auth_tokens_id_fk" FOREIGN KEY ("token_id") REFERENCES "public"."auth_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_push_token_devices_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."devices"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queued_messages" ADD CONSTRAINT "queued_messages_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +322,8 @@ CREATE INDEX "appointments_service_index" ON "appointments" USING btree ("servic
 CREATE INDEX "appointments_family_member_index" ON "appointments" USING btree ("family_member_id") WHERE family_member_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_brow_try_on_index" ON "appointments" USING btree ("brow_try_on_id") WHERE brow_try_on_id is not null;--> statement-breakpoint
 CREATE INDEX "brow_try_ons_user_index" ON "brow_try_ons" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_index" ON "chat_messages" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_created_index" ON "chat_messages" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "pushes_appointment_index" ON "pushes" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "queued_messages_recipient_index" ON "queued_messages" USING btree ("recipient_id","channel","sequence_number");--> statement-breakpoint
 CREATE INDEX "patch_tests_person_index" ON "patch_tests" USING btree ("person_id","tested_at");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './db/connection';
+import type { Assistant } from './features/assistant/assistant';
 import type { EmailSender } from './gateways/emailSender';
 import type { PushGateway } from './gateways/pushGateway';
 import type { SmsSender } from './gateways/smsSender';
@@ -19,5 +20,6 @@ export interface ServerContext {
   /** Null turns phone sign-in off. */
   smsSender: SmsSender | null;
   pushGateway: PushGateway;
+  assistant: Assistant;
   config: ServerConfig;
 }

@@ -3,6 +3,7 @@ import { systemClock } from './clock';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/connection';
 import { environmentSchema } from './environment';
+import { createRulesAssistant } from './features/assistant/rulesAssistant';
 import { createSmtpEmailSender } from './gateways/emailSender';
 import { createDatabasePushGateway } from './gateways/pushGateway';
 import { createWebhookSmsSender } from './gateways/smsSender';
@@ -35,6 +36,7 @@ await runEntryPoint(async () => {
         )
       : null,
     pushGateway: createDatabasePushGateway(db, systemClock),
+    assistant: createRulesAssistant(),
     config: {
       authSecret: environment.AUTH_SECRET,
       trustProxy: environment.TRUST_PROXY,

@@ -8,8 +8,10 @@ import {
   registerSignOutRoute,
 } from '../features/auth/routes';
 import { registerBrowTryOnRoutes } from '../features/browTryOns/routes';
+import { registerChatRoutes } from '../features/chat/routes';
 import { registerStaffClientRoutes } from '../features/clients/routes';
 import { registerFamilyRoutes } from '../features/family/routes';
+import { registerStaffFaqRoutes } from '../features/faq/routes';
 import { registerHealthRoute } from '../features/health/routes';
 import { registerNotificationRoutes } from '../features/notifications/routes';
 import { registerPatchTestRoutes } from '../features/patchTests/routes';
@@ -56,6 +58,7 @@ export function registerClientRoutes(
   registerAppointmentRoutes(server, context);
   registerAccountRoutes(server, context);
   registerBrowTryOnRoutes(server, context);
+  registerChatRoutes(server, context);
   registerFamilyRoutes(server, context);
   registerNotificationRoutes(server, context);
   registerReviewRoutes(server, context);
@@ -75,6 +78,7 @@ export function registerStaffRoutes(
   registerPatchTestRoutes(server, context);
   registerScheduleRoutes(server, context);
   registerStaffClientRoutes(server, context);
+  registerStaffFaqRoutes(server, context);
   registerStaffMemberRoutes(server, context);
   registerStaffReviewRoutes(server, context);
   registerStaffRewardsRoutes(server, context);

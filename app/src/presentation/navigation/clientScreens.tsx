@@ -12,6 +12,7 @@ import { BookPersonScreen } from '../screens/booking/BookPersonScreen';
 import { BookServiceScreen } from '../screens/booking/BookServiceScreen';
 import { BookTimeScreen } from '../screens/booking/BookTimeScreen';
 import { BrowRecommendationScreen } from '../screens/brows/BrowRecommendationScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { FamilyMemberFormScreen } from '../screens/family/FamilyMemberFormScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { Stack } from './Stack';
@@ -41,5 +42,6 @@ export const clientScreens = (
     />
     <Stack.Screen name="Studio" component={StudioScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Chat" component={ChatScreen} />
   </>
 );

@@ -3,6 +3,7 @@ import type { SignInChannel } from '@featherline/contract/auth';
 import type { BrowStyle, FaceShape } from '@featherline/contract/browTryOns';
 import type { Client, ClientPerson } from '@featherline/contract/clients';
 import type { FamilyMember } from '@featherline/contract/familyMembers';
+import type { FaqEntry } from '@featherline/contract/faq';
 import type { Perk, PointsChange } from '@featherline/contract/rewards';
 import type { Service } from '@featherline/contract/services';
 import type { StaffMember } from '@featherline/contract/staffMembers';
@@ -57,6 +58,7 @@ export type StackRoutes = {
   NotificationSettings: undefined;
   Studio: undefined;
   Privacy: undefined;
+  Chat: undefined;
 
   StaffTabs: NavigatorScreenParams<StaffTabRoutes> | undefined;
   FlaggedAppointments: undefined;
@@ -85,6 +87,8 @@ export type StackRoutes = {
   Perks: undefined;
   PerkForm: { perk?: Perk };
   Reviews: undefined;
+  FaqEntries: undefined;
+  FaqEntryForm: { entry?: FaqEntry };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> =

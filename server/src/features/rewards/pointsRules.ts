@@ -1,7 +1,7 @@
 import type { Rewards } from '@featherline/contract/rewards';
 import { type Tier, TIERS } from '@featherline/contract/users';
 
-const minimumPointsByTier: Record<Tier, number> = {
+export const minimumPointsByTier: Record<Tier, number> = {
   Bronze: 0,
   Silver: 500,
   Gold: 1500,

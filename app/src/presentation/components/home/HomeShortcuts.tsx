@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { StyleSheet } from 'react-native';
 import { useStartBooking } from '../../hooks/useBooking';
@@ -59,6 +60,11 @@ export function HomeShortcuts(): React.JSX.Element {
         onPress={() =>
           navigation.navigate('ClientTabs', { screen: 'TryBrows' })
         }
+      />
+      <Shortcut
+        icon={MessageCircle}
+        label="Chat"
+        onPress={() => navigation.navigate('Chat')}
       />
     </Row>
   );

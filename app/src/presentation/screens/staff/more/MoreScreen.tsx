@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import Gift from 'lucide-react-native/icons/gift';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { AppearanceRow } from '../../../components/account/AppearanceRow';
@@ -41,6 +42,12 @@ export function MoreScreen(): React.JSX.Element {
           title="Reviews"
           subtitle="What clients say"
           onPress={() => navigation.navigate('Reviews')}
+        />
+        <ListRow
+          icon={MessageCircle}
+          title="Chat answers"
+          subtitle="What the assistant tells clients"
+          onPress={() => navigation.navigate('FaqEntries')}
         />
       </RowGroup>
       <Button
