@@ -21,7 +21,7 @@ test('a client adds a sign-in phone number with two codes', async ({
   await phone.expectText('Now, your new phone number');
   await phone.fillField('6-digit code', backend.readLatestCode('+12125550199'));
 
-  await phone.expectText('(212) 555-0199');
+  await phone.expectText('+1 (212) 555-0199');
 });
 
 test('deleting the account signs out, and its address then starts a new one', async ({

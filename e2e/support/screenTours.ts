@@ -81,6 +81,22 @@ async function tourAccount(phone, inspectScreen) {
   });
 }
 
+async function tourBrowsAndChat(phone, inspectScreen) {
+  const visitScreen = createVisitor(phone, inspectScreen);
+  await visitScreen('Chat', 'chat-empty', {
+    async visitChildren() {
+      await phone.pressButton('When is my next visit?');
+      await phone.expectText('See my visits');
+      await inspectScreen('chat');
+    },
+  });
+  await phone.selectTab('Try brows');
+  await phone.expectText('Press and hold to compare');
+  await inspectScreen('try-brows');
+  await phone.pressButton('Recommend');
+  await inspectScreen('recommendation');
+}
+
 async function tourToday(phone, inspectScreen) {
   const visitScreen = createVisitor(phone, inspectScreen);
   await inspectScreen('today');
@@ -117,6 +133,9 @@ async function tourStudioSetup(phone, inspectScreen) {
     visitChildren: () => visitScreen(/^Aftercare/, 'perk'),
   });
   await visitScreen(/^Reviews/, 'reviews');
+  await visitScreen(/^Chat answers/, 'chat-answers', {
+    visitChildren: () => visitScreen(/^Where can I park/, 'chat-answer'),
+  });
 }
 
 async function tourTeam(phone, inspectScreen) {
@@ -141,6 +160,11 @@ export const screenTours = [
   { name: 'booking', runTour: tourBooking, email: testLogins.client.email },
   { name: 'visit', runTour: tourAppointments, email: testLogins.client.email },
   { name: 'account', runTour: tourAccount, email: testLogins.client.email },
+  {
+    name: 'brow and chat',
+    runTour: tourBrowsAndChat,
+    email: testLogins.client.email,
+  },
   { name: 'day and client', runTour: tourToday, email: testLogins.owner.email },
   {
     name: 'studio set-up',

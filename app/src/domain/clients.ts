@@ -9,9 +9,6 @@ export function getClientName(client: Client): string {
   return getPersonName({ personName: formatFullName(client) });
 }
 
-export function formatContactDetails(
-  { phone, email }: Client,
-  country: string,
-): string {
-  return [formatPhoneNumber(phone, country), email].filter(Boolean).join('\n');
+export function formatContactDetails({ phone, email }: Client): string {
+  return [formatPhoneNumber(phone), email].filter(Boolean).join('\n');
 }

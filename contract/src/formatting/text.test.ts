@@ -37,8 +37,8 @@ test.each([
 });
 
 test.each([
-  ['+12125550147', '(212) 555-0147'],
-  ['+442079460958', '+44 20 7946 0958'],
-])('formats %s as %s in a US studio', (phoneNumber, expected) => {
-  expect(formatPhoneNumber(phoneNumber, 'US')).toBe(expected);
+  ['+12125550147', '+1 (212) 555-0147'],
+  ['+442079460958', '+442079460958'],
+])('formats %s as %s', (phoneNumber, expected) => {
+  expect(formatPhoneNumber(phoneNumber)).toBe(expected);
 });

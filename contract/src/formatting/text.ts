@@ -1,5 +1,3 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');
 }
@@ -44,21 +42,15 @@ export function getInitials(name: string): string {
     .join('');
 }
 
-/** Formats an E.164 number, nationally when it can belong to `country`. No number gives ''. */
+/**
+ * Groups the digits of a North American E.164 number, and leaves others as they are.
+ * libphonenumber-js would add 300 kB to the phone bundle. No number gives ''.
+ */
 export function formatPhoneNumber(
   phoneNumber: string | null | undefined,
-  country: string,
 ): string {
-  if (!phoneNumber) {
-    return '';
-  }
-  const parsedNumber = parsePhoneNumberFromString(phoneNumber);
-  const isNational = parsedNumber
-    ?.getPossibleCountries()
-    .some(possibleCountry => possibleCountry === country);
   return (
-    parsedNumber?.format(isNational ? 'NATIONAL' : 'INTERNATIONAL') ??
-    phoneNumber
+    phoneNumber?.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '+1 ($1) $2-$3') ?? ''
   );
 }
 

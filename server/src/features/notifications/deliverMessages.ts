@@ -65,10 +65,8 @@ async function sendMessage(
       target,
     });
   } else if (email) {
-    const { name, address, phone, country } = await getStudioSettings(
-      context.db,
-    );
-    const signature = [name, address, formatPhoneNumber(phone, country)]
+    const { name, address, phone } = await getStudioSettings(context.db);
+    const signature = [name, address, formatPhoneNumber(phone)]
       .filter(Boolean)
       .join('\n');
     await context.emailSender.send({

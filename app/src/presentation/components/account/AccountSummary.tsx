@@ -11,7 +11,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useFamilyMembers } from '../../hooks/useFamily';
-import { useStudio } from '../../hooks/useStudio';
 import type { ClientTabRoutes } from '../../navigation/routes';
 import { Avatar } from '../common/Avatar';
 import { Column, Row } from '../common/Flex';
@@ -25,7 +24,6 @@ function formatItemCount(items: unknown[] | undefined): string {
 export function AccountSummary(): React.JSX.Element {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { country } = useStudio();
   const { data: upcomingAppointments } = useAppointments('upcoming');
   const { data: familyMembers } = useFamilyMembers();
 
@@ -40,7 +38,7 @@ export function AccountSummary(): React.JSX.Element {
         <Column fill gap="none">
           <Text variant="heading">{formatFullName(user)}</Text>
           <Text color="secondaryText">
-            {user.email ?? formatPhoneNumber(user.signInPhone, country)}
+            {user.email ?? formatPhoneNumber(user.signInPhone)}
           </Text>
         </Column>
       </Row>

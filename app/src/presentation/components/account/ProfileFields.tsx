@@ -3,7 +3,6 @@ import { type Profile, profileSchema } from '@featherline/contract/users';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useCurrentUser } from '../../hooks/useAccount';
-import { useStudio } from '../../hooks/useStudio';
 import { phoneInputProps, TextField } from '../forms/TextField';
 import { BirthdayField } from './BirthdayField';
 
@@ -12,13 +11,12 @@ type ProfileForm = UseFormReturn<Profile, unknown, Profile>;
 export function useProfileForm(): ProfileForm {
   const { firstName, lastName, phone, birthday, remindersOn } =
     useCurrentUser();
-  const { country } = useStudio();
   return useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       firstName,
       lastName,
-      phone: formatPhoneNumber(phone, country),
+      phone: formatPhoneNumber(phone),
       birthday,
       remindersOn,
     },

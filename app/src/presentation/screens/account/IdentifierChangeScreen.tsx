@@ -10,7 +10,6 @@ import {
   useConfirmIdentifierChange,
   useStartIdentifierChange,
 } from '../../hooks/useIdentifierChange';
-import { useStudio } from '../../hooks/useStudio';
 import type { StackScreenProps } from '../../navigation/routes';
 
 interface CodeStep extends SentCode {
@@ -28,7 +27,6 @@ export function IdentifierChangeScreen({
   route,
 }: StackScreenProps<'IdentifierChange'>): React.JSX.Element {
   const { channel } = route.params;
-  const { country } = useStudio();
   const start = useStartIdentifierChange();
   const authorization = useAuthorizeIdentifierChange();
   const confirmation = useConfirmIdentifierChange();
@@ -71,7 +69,7 @@ export function IdentifierChangeScreen({
   }
   const recipient = step.sentTo.includes('@')
     ? step.sentTo
-    : formatPhoneNumber(step.sentTo, country);
+    : formatPhoneNumber(step.sentTo);
   return (
     <Screen
       title={

@@ -14,7 +14,7 @@ export function SignInDetailsScreen({
   navigation,
 }: StackScreenProps<'SignInDetails'>): React.JSX.Element {
   const { email, signInPhone } = useCurrentUser();
-  const { country, signInChannels } = useStudio();
+  const { signInChannels } = useStudio();
   const isOffline = useIsOffline();
 
   return (
@@ -36,9 +36,7 @@ export function SignInDetailsScreen({
           <ListRow
             icon={Smartphone}
             title="Phone number"
-            subtitle={
-              signInPhone ? formatPhoneNumber(signInPhone, country) : 'Add one'
-            }
+            subtitle={signInPhone ? formatPhoneNumber(signInPhone) : 'Add one'}
             disabled={isOffline}
             onPress={() =>
               navigation.navigate('IdentifierChange', { channel: 'phone' })

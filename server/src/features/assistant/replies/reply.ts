@@ -38,12 +38,9 @@ export function listCallChips({ phone }: StudioSettings): ChatChip[] {
 }
 
 /** Returns the end of a sentence that starts with "Please". */
-export function formatContactRequest({
-  phone,
-  country,
-}: StudioSettings): string {
+export function formatContactRequest({ phone }: StudioSettings): string {
   return phone
-    ? `call the studio at ${formatPhoneNumber(phone, country)}`
+    ? `call the studio at ${formatPhoneNumber(phone)}`
     : 'speak to the team at the studio';
 }
 

@@ -3,7 +3,6 @@ import {
   formatContactDetails,
   getClientName,
 } from '../../../../domain/clients';
-import { useStudio } from '../../../hooks/useStudio';
 import { Avatar } from '../../common/Avatar';
 import { ListRow } from '../../common/ListRow';
 
@@ -14,13 +13,12 @@ export function ClientRow({
   client: Client;
   onPress: () => void;
 }): React.JSX.Element {
-  const { country } = useStudio();
   const name = getClientName(client);
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={formatContactDetails(client, country)}
+      subtitle={formatContactDetails(client)}
       onPress={onPress}
     />
   );

@@ -12,7 +12,6 @@ import {
   TextField,
 } from '../../../components/forms/TextField';
 import { useSaveClientRecord } from '../../../hooks/staff/useClients';
-import { useStudio } from '../../../hooks/useStudio';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 export function ClientFormScreen({
@@ -20,14 +19,13 @@ export function ClientFormScreen({
   route,
 }: StackScreenProps<'ClientForm'>): React.JSX.Element {
   const { client, booking } = route.params;
-  const { country } = useStudio();
   const saveRecord = useSaveClientRecord(client?.id);
   const form = useForm({
     resolver: zodResolver(clientRecordSchema),
     defaultValues: {
       firstName: client?.firstName ?? '',
       lastName: client?.lastName ?? '',
-      phone: formatPhoneNumber(client?.phone, country),
+      phone: formatPhoneNumber(client?.phone),
       email: client?.email ?? '',
     },
   });

@@ -16,7 +16,6 @@ import {
   useClient,
   useClientAppointments,
 } from '../../../hooks/staff/useClients';
-import { useStudio } from '../../../hooks/useStudio';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 export function ClientScreen({
@@ -24,7 +23,6 @@ export function ClientScreen({
   route,
 }: StackScreenProps<'Client'>): React.JSX.Element {
   const { clientId } = route.params;
-  const { country } = useStudio();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const appointmentsQuery = useClientAppointments(clientId, period);
 
@@ -33,7 +31,7 @@ export function ClientScreen({
       {client => (
         <PagedListScreen
           title={getClientName(client)}
-          subtitle={formatContactDetails(client, country)}
+          subtitle={formatContactDetails(client)}
           query={appointmentsQuery}
           header={
             <>

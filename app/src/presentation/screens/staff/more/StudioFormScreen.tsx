@@ -29,7 +29,6 @@ export function StudioFormScreen({
     name,
     address,
     phone,
-    country,
     latitude,
     longitude,
     cancellationPolicy,
@@ -43,7 +42,7 @@ export function StudioFormScreen({
       address,
       cancellationPolicy,
       latePolicy,
-      phone: formatPhoneNumber(phone, country),
+      phone: formatPhoneNumber(phone),
       coordinates:
         latitude === null || longitude === null
           ? ''
