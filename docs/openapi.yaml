@@ -47,6 +47,11 @@ components:
           pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
         serviceName:
           type: string
+        serviceCategory:
+          type: string
+          enum:
+            - brow
+            - lash
         durationMin:
           type: integer
           minimum: -9007199254740991
@@ -326,6 +331,7 @@ components:
         - personName
         - serviceId
         - serviceName
+        - serviceCategory
         - durationMin
         - priceCents
         - preparation
@@ -367,7 +373,7 @@ components:
             - appointment_not_completed
             - appointment_not_started
             - appointment_started
-            - client_claimed
+            - account_claimed
             - family_limit_reached
             - family_member_has_appointments
             - hold_mismatch
@@ -490,6 +496,8 @@ components:
           type:
             - string
             - "null"
+        claimed:
+          type: boolean
         isAdmin:
           type: boolean
         active:
@@ -532,6 +540,7 @@ components:
         - displayName
         - userId
         - email
+        - claimed
         - isAdmin
         - active
         - serviceIds
@@ -738,6 +747,11 @@ components:
           pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
         serviceName:
           type: string
+        serviceCategory:
+          type: string
+          enum:
+            - brow
+            - lash
         durationMin:
           type: integer
           minimum: -9007199254740991
@@ -1023,6 +1037,7 @@ components:
         - personName
         - serviceId
         - serviceName
+        - serviceCategory
         - durationMin
         - priceCents
         - preparation
@@ -1065,7 +1080,7 @@ components:
             - appointment_not_completed
             - appointment_not_started
             - appointment_started
-            - client_claimed
+            - account_claimed
             - family_limit_reached
             - family_member_has_appointments
             - hold_mismatch
@@ -1190,6 +1205,8 @@ components:
           type:
             - string
             - "null"
+        claimed:
+          type: boolean
         isAdmin:
           type: boolean
         active:
@@ -1233,6 +1250,7 @@ components:
         - displayName
         - userId
         - email
+        - claimed
         - isAdmin
         - active
         - serviceIds
@@ -4110,6 +4128,10 @@ paths:
                     changes:
                       type: object
                       properties:
+                        email:
+                          type: string
+                          maxLength: 254
+                          pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
                         displayName:
                           type: string
                           minLength: 1
@@ -5308,6 +5330,10 @@ paths:
             schema:
               type: object
               properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
                 displayName:
                   type: string
                   minLength: 1
@@ -5628,6 +5654,10 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 200
+                requestId:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
               required:
                 - delta
                 - reason

@@ -80,6 +80,7 @@ export function buildAppointment({
     personName: `${owner.firstName} ${owner.lastName}`,
     serviceId: service.id,
     serviceName: service.name,
+    serviceCategory: service.category,
     durationMin: service.durationMin,
     priceCents: service.priceCents,
     preparation: service.preparation,

@@ -9,6 +9,7 @@ import {
 import { reminderSchema } from './notifications';
 import { patchTestStatusSchema } from './patchTests';
 import { reviewSchema } from './reviews';
+import { serviceCategorySchema } from './services';
 import { slotsQuerySchema } from './slots';
 
 export const NOTES_MAX_LENGTH = 300;
@@ -43,6 +44,7 @@ export const appointmentSchema = z.object({
   personName: z.string().nullable(),
   serviceId: idSchema,
   serviceName: z.string(),
+  serviceCategory: serviceCategorySchema,
   durationMin: z.int(),
   priceCents: z.int(),
   preparation: z.string(),

@@ -16,7 +16,7 @@ export const statusByErrorCode = {
   appointment_not_completed: 422,
   appointment_not_started: 422,
   appointment_started: 422,
-  client_claimed: 422,
+  account_claimed: 422,
   family_limit_reached: 422,
   family_member_has_appointments: 422,
   hold_mismatch: 422,

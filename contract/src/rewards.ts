@@ -73,5 +73,7 @@ export const pointsChangeSchema = z.object({
     ),
   reason: z.enum(['redeem', 'adjust']),
   note: createNameSchema('A note', POINTS_NOTE_MAX_LENGTH),
+  /** Repeating a request with the same id returns the first entry and changes nothing. */
+  requestId: createNameSchema('requestId').optional(),
 });
 export type PointsChange = z.infer<typeof pointsChangeSchema>;

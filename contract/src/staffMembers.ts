@@ -58,6 +58,8 @@ export const staffMemberSchema = staffProfileSchema.extend({
   /** `userId` and `email` are null after a former staff member deletes their account. */
   userId: idSchema.nullable(),
   email: z.string().nullable(),
+  /** Whether someone has signed in with `email`. */
+  claimed: z.boolean(),
   isAdmin: z.boolean(),
   active: z.boolean(),
   serviceIds: z.array(idSchema),
@@ -78,9 +80,7 @@ export const createStaffMemberSchema = z.object({
 });
 export type CreateStaffMemberRequest = z.infer<typeof createStaffMemberSchema>;
 
-export const updateStaffMemberSchema = createStaffMemberSchema
-  .omit({ email: true })
-  .partial();
+export const updateStaffMemberSchema = createStaffMemberSchema.partial();
 export type UpdateStaffMemberRequest = z.infer<typeof updateStaffMemberSchema>;
 
 /** The fields that only an admin changes. */

@@ -186,6 +186,7 @@ CREATE TABLE "points_entries" (
 	"reason" "points_reason" NOT NULL,
 	"appointment_id" uuid,
 	"birthday_year" integer,
+	"request_id" text,
 	"note" text DEFAULT '' NOT NULL,
 	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "points_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"created_at" timestamp with time zone NOT NULL
@@ -333,6 +334,7 @@ CREATE INDEX "staff_notes_owner_index" ON "staff_notes" USING btree ("owner_id")
 CREATE INDEX "points_entries_user_index" ON "points_entries" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "points_entries_appointment_index" ON "points_entries" USING btree ("appointment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "points_entries_award_unique" ON "points_entries" USING btree ("appointment_id","reason") WHERE reason in ('visit', 'review');--> statement-breakpoint
+CREATE UNIQUE INDEX "points_entries_request_unique" ON "points_entries" USING btree ("user_id","request_id") WHERE request_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "points_entries_birthday_unique" ON "points_entries" USING btree ("user_id","birthday_year") WHERE birthday_year is not null;--> statement-breakpoint
 CREATE INDEX "reviews_owner_index" ON "reviews" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reviews_created_index" ON "reviews" USING btree ("created_at","id");--> statement-breakpoint

@@ -10,6 +10,17 @@ import { BODY_LIMIT_KIB, handleError } from './errorHandler';
 import { registerRoutes } from './routes';
 import type { Server } from './server';
 
+/** Many HTTP clients label every request as JSON, with or without a body. */
+function acceptEmptyJsonBodies(server: Server): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, onDone) =>
+      body === '' ? onDone(null) : parseJson(request, body, onDone),
+  );
+}
+
 export function createServer(context: ServerContext): Server {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const server = fastify({
@@ -21,6 +32,7 @@ export function createServer(context: ServerContext): Server {
     frameworkErrors: handleError,
   });
 
+  acceptEmptyJsonBodies(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

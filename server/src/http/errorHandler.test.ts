@@ -68,3 +68,18 @@ test('the health check responds with 503 when the database fails', async () => {
 
   expect((await anonymous.get('/health')).statusCode).toBe(503);
 });
+
+test('an empty body that is labelled as JSON is accepted', async () => {
+  const { token } = await createClient();
+
+  const response = await server.inject({
+    method: 'POST',
+    url: '/auth/sign-out',
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+    },
+  });
+
+  expect(response.statusCode).toBe(204);
+});

@@ -31,6 +31,8 @@ export const pointsEntries = pgTable(
     appointmentId: uuid().references(() => appointments.id),
     /** The calendar year of a `birthday` entry. */
     birthdayYear: integer(),
+    /** The caller's idempotency key for a manual change. */
+    requestId: text(),
     note: text().notNull().default(''),
     sequenceNumber: integer().generatedAlwaysAsIdentity(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -41,6 +43,9 @@ export const pointsEntries = pgTable(
     uniqueIndex('points_entries_award_unique')
       .on(table.appointmentId, table.reason)
       .where(sql`reason in ('visit', 'review')`),
+    uniqueIndex('points_entries_request_unique')
+      .on(table.userId, table.requestId)
+      .where(sql`request_id is not null`),
     uniqueIndex('points_entries_birthday_unique')
       .on(table.userId, table.birthdayYear)
       .where(sql`birthday_year is not null`),

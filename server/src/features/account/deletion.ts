@@ -4,9 +4,9 @@ import { users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
 import { staffMembers } from '../../db/schema/studio';
 import { ApiError } from '../../http/ApiError';
+import { isBooked } from '../appointments/appointmentSql';
 import { cancelAppointment } from '../appointments/cancellation';
 import { deleteAccountHold } from '../appointments/holds';
-import { isBooked } from '../appointments/statusConditions';
 import { deleteMessagesAboutClient } from '../notifications/pushes';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 

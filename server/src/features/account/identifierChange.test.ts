@@ -140,3 +140,25 @@ test('claims the unclaimed record that has the new identifier', async () => {
     appointment.id,
   ]);
 });
+
+test('sends the first code by e-mail when text messages are off', async () => {
+  await changeIdentifier('+12125550147');
+  context.smsSender = null;
+
+  expect(
+    (
+      await client.post('/me/identifier-change', { identifier: NEW_EMAIL })
+    ).json(),
+  ).toEqual({ sentTo: 'ana@example.com' });
+});
+
+test('the contact number follows the sign-in number that it equalled', async () => {
+  client = await createClient({
+    phone: '+12125550147',
+    signInPhone: '+12125550147',
+  });
+
+  expect((await changeIdentifier('+12125550148')).json().phone).toBe(
+    '+12125550148',
+  );
+});

@@ -39,9 +39,12 @@ interface IdentifierChange {
 function selectExistingIdentifier(
   user: User,
   newChannel: SignInChannel,
+  canSendSms: boolean,
 ): Identifier {
   const channels: SignInChannel[] =
-    newChannel === 'email' ? ['phone', 'email'] : ['email', 'phone'];
+    newChannel === 'email' && canSendSms
+      ? ['phone', 'email']
+      : ['email', 'phone'];
   for (const channel of channels) {
     const value = user[userColumnByChannel[channel]];
     if (value) {
@@ -70,7 +73,11 @@ async function loadIdentifierChange(
   return {
     studioName: studio.name,
     authorization: {
-      identifier: selectExistingIdentifier(user, identifier.channel),
+      identifier: selectExistingIdentifier(
+        user,
+        identifier.channel,
+        context.smsSender !== null,
+      ),
       purpose: `authorize_change:${userId}:${identifier.value}`,
     },
     confirmation: { identifier, purpose: `confirm_change:${userId}` },
@@ -142,6 +149,12 @@ export async function confirmIdentifierChange(
         );
       }
       await mergeClientRecord(transaction, otherUser.id, user.id, now);
+    }
+    if (channel === 'phone') {
+      await transaction
+        .update(users)
+        .set({ phone: value })
+        .where(and(eq(users.id, user.id), eq(users.phone, users.signInPhone)));
     }
     await transaction
       .update(users)

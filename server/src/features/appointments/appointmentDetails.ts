@@ -11,8 +11,8 @@ import { personName } from '../family/personName';
 import { buildReminders } from '../notifications/reminderRules';
 import { patchTestStatus } from '../patchTests/patchTestConditions';
 import { serializeReview } from '../reviews/serializeReview';
+import { isHeld } from './appointmentSql';
 import { getFreeCancellationDeadline } from './rules';
-import { isHeld } from './statusConditions';
 
 interface AppointmentQueryOptions {
   /** The unique name of the prepared statement. */
@@ -42,6 +42,7 @@ export function defineAppointmentQuery({
         browTryOn: browTryOns,
         personName,
         staffName: staffMembers.displayName,
+        serviceCategory: services.category,
         preparation: services.preparation,
         aftercare: services.aftercare,
         patchTestStatus,

@@ -11,8 +11,8 @@ import {
   appointments,
 } from '../../db/schema/appointments';
 import { requireRecord } from '../../http/ApiError';
+import { isHeld } from './appointmentSql';
 import { getFreeCancellationDeadline } from './rules';
-import { isHeld } from './statusConditions';
 
 const selectAppointmentRow = defineQuery(db =>
   db

@@ -8,8 +8,8 @@ import { ApiError } from '../../http/ApiError';
 import { resolveFamilyMemberId } from '../family/familyMembers';
 import { type Interval, overlapsAny } from '../slots/intervals';
 import { getOwnAppointmentRow } from './appointmentRows';
+import { appointmentInterval, isUpcoming } from './appointmentSql';
 import type { AppointmentTimes } from './rules';
-import { isUpcoming } from './statusConditions';
 
 const MAX_UPCOMING_APPOINTMENTS = 20;
 
@@ -22,6 +22,7 @@ interface BookingSubjectIds {
 /** The account and person that a booking is for. The replaced appointment is left out of the count and the intervals. */
 export interface BookingSubject {
   ownerId: string;
+  personId: string;
   familyMemberId: string | null;
   replacedAppointment: AppointmentRow | undefined;
   personIntervals: Interval[];
@@ -33,8 +34,7 @@ const selectUpcomingIntervals = defineQuery(db =>
     .select({
       id: appointments.id,
       personId: appointments.personId,
-      startAt: appointments.startAt,
-      endAt: appointments.endAt,
+      ...appointmentInterval,
     })
     .from(appointments)
     .where(
@@ -65,11 +65,10 @@ export async function loadBookingSubject(
   const otherRows = upcomingRows.filter(
     row => row.id !== replacedAppointmentId,
   );
-  const personIntervals = otherRows
-    .filter(row => row.personId === personId)
-    .map(row => ({ start: row.startAt.getTime(), end: row.endAt.getTime() }));
+  const personIntervals = otherRows.filter(row => row.personId === personId);
   return {
     ownerId,
+    personId,
     familyMemberId,
     replacedAppointment,
     personIntervals,
@@ -89,7 +88,11 @@ export function assertSubjectCanBook(
       'This person already has a visit at that time',
     );
   }
-  if (subject.upcomingCount >= MAX_UPCOMING_APPOINTMENTS) {
+  assertUpcomingCount(subject.upcomingCount + 1);
+}
+
+export function assertUpcomingCount(upcomingCount: number): void {
+  if (upcomingCount > MAX_UPCOMING_APPOINTMENTS) {
     throw new ApiError(
       'appointment_limit_reached',
       `An account can have at most ${MAX_UPCOMING_APPOINTMENTS} upcoming visits`,

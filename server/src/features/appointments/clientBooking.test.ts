@@ -13,6 +13,7 @@ import {
 import {
   createBookableStudio,
   createClient,
+  createFamilyMember,
   createTimeOff,
 } from '../../../test/factories';
 import { countStatusCodes } from '../../../test/responses';
@@ -54,6 +55,17 @@ describe('confirm', () => {
 
     expect(countStatusCodes(responses)).toEqual({ 200: 2 });
     expect(await listAppointmentIds(client, 'upcoming')).toEqual([hold.id]);
+  });
+
+  test('a retry after a staff move returns the moved appointment', async () => {
+    await client.post(confirmUrl);
+    const start = parseStudioTime('2027-01-13 10:00');
+    await staff.post(`/staff/appointments/${hold.id}/reschedule`, { start });
+
+    expect((await client.post(confirmUrl)).json()).toMatchObject({
+      status: 'booked',
+      start,
+    });
   });
 
   test('refuses an expired hold', async () => {
@@ -216,6 +228,25 @@ describe('reschedule', () => {
     expect(response.statusCode).toBe(409);
     expect((await getAppointment(client, appointment)).status).toBe('booked');
   });
+
+  test.each([
+    ['the same time', '2027-01-12 11:30', () => ({})],
+    [
+      'another person',
+      '2027-01-13 10:00',
+      async () => ({ personId: (await createFamilyMember(client)).id }),
+    ],
+  ])(
+    'refuses a reschedule hold for %s',
+    async (_, localStart, createFields) => {
+      const response = await postHold(client, service, localStart, {
+        ...(await createFields()),
+        replacedAppointmentId: appointment.id,
+      });
+
+      expect(response.json().code).toBe('hold_mismatch');
+    },
+  );
 
   test('confirm refuses a reschedule hold', async () => {
     const hold = await createRescheduleHold(

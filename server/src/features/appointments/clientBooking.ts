@@ -7,7 +7,7 @@ import type { Transaction } from '../../db/connection';
 import type { AppointmentRow } from '../../db/schema/appointments';
 import { ApiError } from '../../http/ApiError';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
-import { getAppointment } from './appointmentDetails';
+import { getLatestAppointment } from './appointmentDetails';
 import {
   findOwnAppointmentRow,
   getOwnAppointmentRow,
@@ -16,7 +16,11 @@ import {
 } from './appointmentRows';
 import { loadBookingSubject } from './bookingSubject';
 import { publishAppointmentChange } from './publishChange';
-import { assertClientCanChange, createSlotUnavailableError } from './rules';
+import {
+  assertBooked,
+  assertClientCanChange,
+  createSlotUnavailableError,
+} from './rules';
 import { validateSlot } from './slotValidation';
 
 /** Hours, time off and the person's other appointments can change while a slot is held. */
@@ -34,6 +38,16 @@ async function revalidateHold(
   await validateSlot(transaction, subject, hold);
 }
 
+/** Answers a retry. It must not be a 409, on which the app would book the slot a second time. */
+async function getEarlierBooking(
+  transaction: Transaction,
+  holdId: string,
+): Promise<Appointment> {
+  const appointment = await getLatestAppointment(transaction, holdId);
+  assertBooked(appointment);
+  return appointment;
+}
+
 export function confirmHold(
   context: ServerContext,
   ownerId: string,
@@ -42,11 +56,10 @@ export function confirmHold(
 ): Promise<Appointment> {
   return runScheduleTransaction(context, async (transaction, now) => {
     const hold = await findOwnAppointmentRow(transaction, ownerId, holdId);
-    const isRetry = hold?.status === 'booked';
-    if (isRetry) {
-      return getAppointment(transaction, holdId);
+    if (hold?.bookedAt) {
+      return getEarlierBooking(transaction, holdId);
     }
-    if (hold?.status !== 'held') {
+    if (!hold) {
       throw createSlotUnavailableError();
     }
     if (hold.replacedAppointmentId) {
@@ -87,9 +100,8 @@ export function rescheduleAppointment(
         'This time isn’t held for this visit',
       );
     }
-    const isRetry = hold?.status === 'booked';
-    if (isRetry) {
-      return getAppointment(transaction, holdId);
+    if (hold?.bookedAt) {
+      return getEarlierBooking(transaction, holdId);
     }
     assertClientCanChange(appointment, now);
     if (!hold) {

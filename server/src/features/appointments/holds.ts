@@ -14,16 +14,20 @@ import {
   type Executor,
   type Transaction,
 } from '../../db/connection';
-import { appointments, browTryOns } from '../../db/schema/appointments';
-import { requireRecord } from '../../http/ApiError';
+import {
+  type AppointmentRow,
+  appointments,
+  browTryOns,
+} from '../../db/schema/appointments';
+import { ApiError, requireRecord } from '../../http/ApiError';
 import { getActiveService } from '../services/services';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { getAppointment } from './appointmentDetails';
 import { insertAppointment } from './appointmentRows';
-import { loadBookingSubject } from './bookingSubject';
+import { isHeld } from './appointmentSql';
+import { type BookingSubject, loadBookingSubject } from './bookingSubject';
 import { assertClientCanChange, computeAppointmentTimes } from './rules';
 import { validateSlot } from './slotValidation';
-import { isHeld } from './statusConditions';
 
 const deleteHoldsByOwner = defineQuery(db =>
   db
@@ -49,6 +53,28 @@ async function assertOwnBrowTryOn(
     .from(browTryOns)
     .where(and(eq(browTryOns.id, browTryOnId), eq(browTryOns.userId, ownerId)));
   requireRecord(browTryOn, 'brow preview');
+}
+
+/** A reschedule changes the time or the staff member, and nothing else. */
+function assertValidReplacement(
+  { replacedAppointment: replaced, personId }: BookingSubject,
+  slot: Pick<AppointmentRow, 'serviceId' | 'staffId' | 'startAt'>,
+): void {
+  if (!replaced) {
+    return;
+  }
+  if (slot.serviceId !== replaced.serviceId || personId !== replaced.personId) {
+    throw new ApiError(
+      'hold_mismatch',
+      'A rescheduled visit keeps its service and person',
+    );
+  }
+  if (
+    slot.staffId === replaced.staffId &&
+    slot.startAt.getTime() === replaced.startAt.getTime()
+  ) {
+    throw new ApiError('hold_mismatch', 'That’s the time you already have');
+  }
 }
 
 /** Holds a slot in place of the account's previous hold. */
@@ -81,6 +107,7 @@ export function holdSlot(
       staffId: request.staffId,
     });
 
+    assertValidReplacement(subject, { ...slot, staffId });
     await deleteAccountHold(transaction, ownerId);
     const holdId = await insertAppointment(
       transaction,

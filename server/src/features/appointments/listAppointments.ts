@@ -8,7 +8,7 @@ import type { ServerContext } from '../../context';
 import { buildPage, followsCursor, PAGE_QUERY_LIMIT } from '../../db/rows';
 import { appointments } from '../../db/schema/appointments';
 import { defineAppointmentQuery } from './appointmentDetails';
-import { isHeld, isUpcoming } from './statusConditions';
+import { isHeld, isUpcoming } from './appointmentSql';
 
 const isListedForOwner = and(
   eq(appointments.ownerId, sql.placeholder('ownerId')),

@@ -31,7 +31,9 @@ export function createSlotUnavailableError(): ApiError {
   return new ApiError('slot_unavailable', SLOT_UNAVAILABLE_MESSAGE);
 }
 
-export function assertBooked(appointment: AppointmentRow): void {
+export function assertBooked(
+  appointment: Pick<AppointmentRow, 'status' | 'rescheduled'>,
+): void {
   if (appointment.status !== 'booked') {
     throw new ApiError(
       'appointment_not_booked',

@@ -24,11 +24,7 @@ export async function validateSlot(
   slot: RequestedSlot,
 ): Promise<string> {
   const { serviceId, durationMin, startAt, createdAt } = slot;
-  await assertNoPatchTestReaction(
-    transaction,
-    subject.familyMemberId ?? subject.ownerId,
-    serviceId,
-  );
+  await assertNoPatchTestReaction(transaction, subject.personId, serviceId);
   const { timeZone } = await getStudioSettings(transaction);
   const staffSchedules = await loadStaffSchedules(transaction, {
     serviceId,

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   bookAppointment,
+  createCompletedAppointment,
+  createHold,
   createRescheduleHold,
   getAppointment,
   postReschedule,
@@ -49,6 +51,31 @@ describe('booking', () => {
     await bookAppointment(await createClient(), service, '2027-01-12 10:00');
 
     expect((await postBooking('2027-01-12 11:05')).statusCode).toBe(409);
+  });
+
+  test('refuses a start over a completed appointment', async () => {
+    await createCompletedAppointment(
+      { client, service, staffMember, staff },
+      '2027-01-03 10:00',
+    );
+
+    expect((await postBooking('2027-01-03 10:00')).statusCode).toBe(409);
+  });
+
+  test('refuses overlapping past appointments for one person', async () => {
+    await postBooking('2027-01-03 10:00');
+
+    const response = await postBooking('2027-01-03 10:30', {
+      staffId: (await createStaffMember(service)).id,
+    });
+
+    expect(response.json().code).toBe('person_unavailable');
+  });
+
+  test('books a slot that the same client holds', async () => {
+    await createHold(client, service, '2027-01-12 10:00');
+
+    expect((await postBooking('2027-01-12 10:00')).statusCode).toBe(201);
   });
 
   test('refuses a service that the staff member does not offer', async () => {

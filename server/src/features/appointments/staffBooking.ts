@@ -3,15 +3,15 @@ import type {
   StaffBookingRequest,
   StaffRescheduleRequest,
 } from '@featherline/contract/appointments';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../db/connection';
-import { users } from '../../db/schema/accounts';
+import { defineQuery, type Transaction } from '../../db/connection';
 import {
   type AppointmentRow,
   appointments,
 } from '../../db/schema/appointments';
 import { ApiError, requireRecord } from '../../http/ApiError';
+import { lockAccount } from '../account/lockAccount';
 import { getActiveService } from '../services/services';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { getStaffMember } from '../staffMembers/staffMembers';
@@ -22,18 +22,20 @@ import {
   insertAppointment,
   markCancelled,
 } from './appointmentRows';
+import { appointmentInterval, isBooked, occupiesRange } from './appointmentSql';
 import {
   assertSubjectCanBook,
   type BookingSubject,
   loadBookingSubject,
 } from './bookingSubject';
+import { deleteAccountHold } from './holds';
 import { publishAppointmentChange } from './publishChange';
 import {
+  type AppointmentTimes,
   assertBooked,
   computeAppointmentTimes,
   createSlotUnavailableError,
 } from './rules';
-import { blocksRange, isBooked } from './statusConditions';
 
 type StaffBooking = Pick<
   AppointmentRow,
@@ -44,6 +46,47 @@ type StaffBooking = Pick<
   | 'staffId'
   | 'startAt'
 > & { notes?: string };
+
+const selectOverlappingRows = defineQuery(db =>
+  db
+    .select({
+      staffId: appointments.staffId,
+      personId: appointments.personId,
+      ...appointmentInterval,
+    })
+    .from(appointments)
+    .where(
+      occupiesRange(
+        sql.placeholder('startAt'),
+        sql.placeholder('blockedUntil'),
+      ),
+    )
+    .prepare('select_overlapping_rows'),
+);
+
+/** Staff can book in the past, so this checks the range itself rather than the upcoming appointments. */
+async function assertNoOverlap(
+  transaction: Transaction,
+  subject: BookingSubject,
+  staffId: string,
+  times: AppointmentTimes,
+): Promise<void> {
+  const overlappingRows = await selectOverlappingRows(transaction).execute({
+    ...times,
+  });
+  if (overlappingRows.some(row => row.staffId === staffId)) {
+    throw createSlotUnavailableError();
+  }
+  assertSubjectCanBook(
+    {
+      ...subject,
+      personIntervals: overlappingRows.filter(
+        row => row.personId === subject.personId,
+      ),
+    },
+    times,
+  );
+}
 
 /** Staff may ignore the notice, the booking window and the hours, but not other appointments. */
 async function insertStaffBooking(
@@ -71,17 +114,7 @@ async function insertStaffBooking(
     );
   }
   const times = computeAppointmentTimes(booking.startAt, booking.durationMin);
-  const overlapCount = await transaction.$count(
-    appointments,
-    and(
-      eq(appointments.staffId, booking.staffId),
-      blocksRange(times.startAt, times.blockedUntil),
-    ),
-  );
-  if (overlapCount > 0) {
-    throw createSlotUnavailableError();
-  }
-  assertSubjectCanBook(subject, times);
+  await assertNoOverlap(transaction, subject, booking.staffId, times);
 
   const appointmentId = await insertAppointment(
     transaction,
@@ -109,11 +142,9 @@ export function bookAsStaff(
   request: StaffBookingRequest,
 ): Promise<Appointment> {
   return runScheduleTransaction(context, async (transaction, now) => {
-    const [owner] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, request.ownerId));
-    requireRecord(owner, 'client');
+    await lockAccount(transaction, request.ownerId);
+    // A client who phones the studio may still hold the slot in the app.
+    await deleteAccountHold(transaction, request.ownerId);
     const subject = await loadBookingSubject(transaction, request, now);
     const {
       id: serviceId,

@@ -7,9 +7,9 @@ import type { Term } from './language/terms';
 import { type CatalogIndex, createCatalogIndex } from './matching/catalogIndex';
 import { replyBuildersByIntent } from './replies/replyBuilders';
 
-/** A "Yes" or "No" may not fit the client's wording, so it follows the question that it answers. */
+/** The match is approximate, so the answer follows the question that it was written for. */
 function formatFaqAnswer({ question, answer }: FaqEntryDetails): string {
-  return /^(yes|no)\b/i.test(answer) ? `“${question}”\n${answer}` : answer;
+  return `“${question}”\n${answer}`;
 }
 
 export function createRulesAssistant(): Assistant {

@@ -34,7 +34,11 @@ export async function requireStaff(request: FastifyRequest): Promise<void> {
 }
 
 export async function requireAdmin(request: FastifyRequest): Promise<void> {
-  if (!request.user.isAdmin) {
+  assertAdmin(request.user);
+}
+
+export function assertAdmin(user: AuthenticatedUser): void {
+  if (!user.isAdmin) {
     throw new ApiError('forbidden', 'Only the studio’s owner can do this');
   }
 }

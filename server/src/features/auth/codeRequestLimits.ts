@@ -3,9 +3,9 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@featherline/contract/time/durations';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { runTransaction } from '../../db/connection';
+import { type Executor, runTransaction } from '../../db/connection';
 import { codeRequestCounters } from '../../db/schema/accounts';
 import { ApiError } from '../../http/ApiError';
 import { computeKeyedHash } from './keyedHash';
@@ -17,12 +17,13 @@ const MAX_HOURLY_REQUESTS_PER_IP = 30;
 /**
  * Counts one code request, or responds with 429. A refused request is rolled
  * back, so one IP address cannot use up the limit of someone else's identifier.
+ * Returns the keys of the counters.
  */
 export async function countCodeRequest(
   { db, clock, config }: ServerContext,
   identifier: string,
   ipAddress: string,
-): Promise<void> {
+): Promise<string[]> {
   const now = clock.getTime();
   const limitsByKeyHash = new Map([
     [
@@ -73,4 +74,17 @@ export async function countCodeRequest(
       }
     }
   });
+  return [...limitsByKeyHash.keys()];
+}
+
+export async function refundCodeRequest(
+  db: Executor,
+  counterKeys: string[],
+): Promise<void> {
+  for (const keyHash of counterKeys) {
+    await db
+      .update(codeRequestCounters)
+      .set({ requestCount: sql`${codeRequestCounters.requestCount} - 1` })
+      .where(eq(codeRequestCounters.keyHash, keyHash));
+  }
 }

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { createClient } from '../../../test/factories';
-import { countStatusCodes } from '../../../test/responses';
+import { countStatusCodes, sendConcurrently } from '../../../test/responses';
 import {
   buildWrongCode,
   postCodeRequest,
@@ -98,6 +98,18 @@ describe('sending a code', () => {
     expect((await postCodeRequest('2125550147')).json().code).toBe(
       'phone_sign_in_unavailable',
     );
+  });
+
+  test('failed sends neither replace the code nor count towards the limit', async () => {
+    const code = await requestCode(EMAIL);
+    context.emailSender.isFailing = true;
+    await sendConcurrently(4, () => postCodeRequest(EMAIL));
+    context.emailSender.isFailing = false;
+
+    expect([
+      (await postVerify(EMAIL, code)).statusCode,
+      (await postCodeRequest(EMAIL)).statusCode,
+    ]).toEqual([200, 204]);
   });
 
   test('responds with 503 when delivery fails', async () => {

@@ -8,7 +8,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { verificationCodes } from '../../db/schema/accounts';
 import { ApiError } from '../../http/ApiError';
-import { countCodeRequest } from './codeRequestLimits';
+import { countCodeRequest, refundCodeRequest } from './codeRequestLimits';
 import type { Identifier } from './identifiers';
 import { computeKeyedHash } from './keyedHash';
 
@@ -58,16 +58,34 @@ export function assertChannelAvailable(
   }
 }
 
-/** Sends a new code, which replaces the target's previous one. */
+/** Sends a new code, which replaces the target's previous one. A failed send changes nothing. */
 export async function sendVerificationCode(
   context: ServerContext,
   request: CodeRequest,
 ): Promise<void> {
   const { db, clock, config, logger } = context;
   assertChannelAvailable(context, request.identifier);
-  await countCodeRequest(context, request.identifier.value, request.ipAddress);
+  const counterKeys = await countCodeRequest(
+    context,
+    request.identifier.value,
+    request.ipAddress,
+  );
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  try {
+    await deliverCode(context, request, code);
+  } catch (error) {
+    logger.error(
+      { err: error, channel: request.identifier.channel },
+      'Code delivery failed',
+    );
+    await refundCodeRequest(db, counterKeys);
+    throw new ApiError(
+      'service_unavailable',
+      'We couldn’t send your code. Please try again.',
+    );
+  }
+
   const keyHash = hashTarget(config.authSecret, request);
   const values = {
     codeHash: computeKeyedHash(config.authSecret, keyHash, code),
@@ -81,19 +99,6 @@ export async function sendVerificationCode(
     .insert(verificationCodes)
     .values({ keyHash, ...values })
     .onConflictDoUpdate({ target: verificationCodes.keyHash, set: values });
-
-  try {
-    await deliverCode(context, request, code);
-  } catch (error) {
-    logger.error(
-      { err: error, channel: request.identifier.channel },
-      'Code delivery failed',
-    );
-    throw new ApiError(
-      'service_unavailable',
-      'We couldn’t send your code. Please try again.',
-    );
-  }
 }
 
 /** Uses up the target's code, or counts a failed attempt and responds with 400. */

@@ -38,7 +38,7 @@ export async function lockUnclaimedClient(
     ))
   ) {
     throw new ApiError(
-      'client_claimed',
+      'account_claimed',
       'This person has their own account, which only they can change',
     );
   }

@@ -13,6 +13,7 @@ import {
 } from '../../../test/factories';
 import { readSuccessBody } from '../../../test/responses';
 import { signInWithCode } from '../../../test/signIn';
+import { context, runTasks } from '../../../test/testServer';
 
 let studio, client, service, staff;
 
@@ -102,7 +103,7 @@ test.each([
     email: 'maya@example.com',
   });
 
-  expect(response.json().code).toBe('client_claimed');
+  expect(response.json().code).toBe('account_claimed');
 });
 
 describe('the client page', () => {
@@ -177,6 +178,15 @@ describe('merging a record into an account', () => {
     });
   });
 
+  test('redirects its queued messages', async () => {
+    await bookAsStaff({ ...studio, client: record }, '2027-01-12 10:00');
+
+    await postMerge();
+    await runTasks();
+
+    expect(context.emailSender.messages).toMatchObject([{ to: client.email }]);
+  });
+
   test('keeps the notes of both', async () => {
     await putNote(client, client, 'Latex allergy');
     await putNote(record, record, 'Prefers wax');
@@ -197,7 +207,7 @@ describe('merging a record into an account', () => {
   test('is refused once the record is claimed', async () => {
     await signInWithCode('+12125550147');
 
-    expect((await postMerge()).json().code).toBe('client_claimed');
+    expect((await postMerge()).json().code).toBe('account_claimed');
   });
 
   test('is refused when it would give one person overlapping appointments', async () => {

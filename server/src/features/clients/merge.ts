@@ -4,11 +4,15 @@ import type { Transaction } from '../../db/connection';
 import { getOnlyRow } from '../../db/rows';
 import { familyMembers, users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
+import { queuedMessages } from '../../db/schema/notifications';
 import { patchTests, staffNotes } from '../../db/schema/personRecords';
 import { pointsEntries } from '../../db/schema/rewards';
 import { ApiError } from '../../http/ApiError';
 import { lockAccount } from '../account/lockAccount';
-import { loadBookingSubject } from '../appointments/bookingSubject';
+import {
+  assertUpcomingCount,
+  loadBookingSubject,
+} from '../appointments/bookingSubject';
 import { assertFamilySize } from '../family/familyMembers';
 import { overlapsAny } from '../slots/intervals';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
@@ -41,6 +45,7 @@ async function assertMergeable(
     { ownerId: accountId },
     now,
   );
+  assertUpcomingCount(record.upcomingCount + account.upcomingCount);
   if (
     record.personIntervals.some(({ start, end }) =>
       overlapsAny(account.personIntervals, start, end),
@@ -90,6 +95,11 @@ export async function mergeClientRecord(
     .update(pointsEntries)
     .set({ userId: accountId })
     .where(eq(pointsEntries.userId, recordId));
+
+  await transaction
+    .update(queuedMessages)
+    .set({ recipientId: accountId, clientId: accountId })
+    .where(eq(queuedMessages.recipientId, recordId));
 
   const { phone } = getOnlyRow(
     await transaction

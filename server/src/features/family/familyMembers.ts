@@ -20,7 +20,7 @@ import { waitlistEntries } from '../../db/schema/waitlist';
 import { ApiError, requireRecord } from '../../http/ApiError';
 import { assertBirthdayNotInFuture } from '../account/birthday';
 import { lockAccount } from '../account/lockAccount';
-import { isHeld, isUpcoming } from '../appointments/statusConditions';
+import { isHeld, isUpcoming } from '../appointments/appointmentSql';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 
 const selectFamilyMembers = defineQuery(db =>

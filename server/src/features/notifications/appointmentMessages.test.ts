@@ -5,7 +5,11 @@ import {
   cancelAppointment,
   rescheduleAppointment,
 } from '../../../test/booking';
-import { createBookableStudio, registerDevice } from '../../../test/factories';
+import {
+  createBookableStudio,
+  registerDevice,
+  signInAdmin,
+} from '../../../test/factories';
 import { listItems } from '../../../test/responses';
 import { parseStudioTime } from '../../../test/studioTime';
 import { context } from '../../../test/testServer';
@@ -60,6 +64,16 @@ describe('when the client books, reschedules and cancels', () => {
       'Booking moved',
       'Booking cancelled',
     ]);
+  });
+
+  test('a deactivated artist no longer gets them', async () => {
+    await (
+      await signInAdmin()
+    ).patch(`/staff/members/${studio.staffMember.id}/access`, {
+      active: false,
+    });
+
+    expect(await listPushTitles(staff)).toEqual([]);
   });
 
   test('the e-mail of the reschedule has both times', () => {
@@ -122,6 +136,18 @@ test('two workers at once send one e-mail', async () => {
   ]);
 
   expect(listEmailTitles()).toHaveLength(1);
+});
+
+test('a stalled e-mail does not block the deletion of its recipient', async () => {
+  await bookAppointment(client, service, '2027-01-12 10:00');
+  let deletionResponse;
+  context.emailSender.send = async () => {
+    deletionResponse = await client.delete('/me');
+  };
+
+  await deliverQueuedMessages(context);
+
+  expect(deletionResponse.statusCode).toBe(204);
 });
 
 describe('during an SMTP outage', () => {

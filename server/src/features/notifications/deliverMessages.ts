@@ -3,7 +3,11 @@ import { addMilliseconds } from '@featherline/contract/time/durations';
 import { and, desc, eq, lt, lte, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
-import { defineQuery, runTransaction } from '../../db/connection';
+import {
+  defineQuery,
+  type Executor,
+  runTransaction,
+} from '../../db/connection';
 import { users } from '../../db/schema/accounts';
 import {
   type QueuedMessage,
@@ -12,11 +16,17 @@ import {
 import { getStudioSettings } from '../studio/settings';
 import { sendPushToUser } from './devices';
 
-const MIN_RETRY_DELAY_MS = 30_000;
+// Longer than a stalled SMTP attempt, so that no second worker takes a message in flight.
+const MIN_RETRY_DELAY_MS = 45_000;
 const RETRY_DELAY_PER_AGE = 0.1;
 
 // A run ends before the next one starts, so a slow mail server cannot occupy every worker.
 const MAX_RUN_DURATION_MS = 30_000;
+
+interface Delivery {
+  message: QueuedMessage;
+  email: string | null;
+}
 
 const selectNextMessage = defineQuery(db => {
   const earlier = alias(queuedMessages, 'earlier');
@@ -77,37 +87,54 @@ async function sendMessage(
   }
 }
 
-/** Tries one message under its row lock. Returns false when none is ready. */
-function deliverNextMessage(context: ServerContext): Promise<boolean> {
-  return runTransaction(context.db, async transaction => {
-    const now = context.clock.getTime();
+/** Deletes the message once it is sent. After a failure it stays until its next attempt. */
+async function attemptDelivery(
+  context: ServerContext,
+  db: Executor,
+  { message, email }: Delivery,
+): Promise<void> {
+  try {
+    await sendMessage(context, message, email);
+  } catch (error) {
+    context.logger.warn(
+      { err: error, messageId: message.id, channel: message.channel },
+      'Message delivery failed',
+    );
+    return;
+  }
+  await db.delete(queuedMessages).where(eq(queuedMessages.id, message.id));
+}
+
+/** Claims one message by scheduling its next attempt, and tries it. Returns false when none is ready. */
+async function deliverNextMessage(context: ServerContext): Promise<boolean> {
+  const now = context.clock.getTime();
+  const delivery = await runTransaction(context.db, async transaction => {
     const [row] = await selectNextMessage(transaction).execute({ now });
     if (!row) {
-      return false;
+      return undefined;
     }
-    const { message, email } = row;
-    const isThisMessage = eq(queuedMessages.id, message.id);
+    const { id, channel, createdAt } = row.message;
+    const retryDelayMs = Math.max(
+      MIN_RETRY_DELAY_MS,
+      (now.getTime() - createdAt.getTime()) * RETRY_DELAY_PER_AGE,
+    );
+    await transaction
+      .update(queuedMessages)
+      .set({ nextAttemptAt: addMilliseconds(now, retryDelayMs) })
+      .where(eq(queuedMessages.id, id));
 
-    try {
-      await sendMessage(context, message, email);
-    } catch (error) {
-      context.logger.warn(
-        { err: error, messageId: message.id, channel: message.channel },
-        'Message delivery failed',
-      );
-      const retryDelayMs = Math.max(
-        MIN_RETRY_DELAY_MS,
-        (now.getTime() - message.createdAt.getTime()) * RETRY_DELAY_PER_AGE,
-      );
-      await transaction
-        .update(queuedMessages)
-        .set({ nextAttemptAt: addMilliseconds(now, retryDelayMs) })
-        .where(isThisMessage);
-      return true;
+    // A push is stored under the row lock, so a concurrent account deletion finds and erases it.
+    if (channel === 'push') {
+      await attemptDelivery(context, transaction, row);
     }
-    await transaction.delete(queuedMessages).where(isThisMessage);
-    return true;
+    return row;
   });
+
+  // An e-mail is sent without the lock, so a stalled mail server blocks no other write.
+  if (delivery?.message.channel === 'email') {
+    await attemptDelivery(context, context.db, delivery);
+  }
+  return delivery !== undefined;
 }
 
 /** Delivers the queue, pushes first. Each recipient's messages stay in order. */

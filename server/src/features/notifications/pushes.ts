@@ -10,10 +10,12 @@ import {
 import { users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
 import { devices, pushes, queuedMessages } from '../../db/schema/notifications';
-import { isBooked } from '../appointments/statusConditions';
+import { isBooked } from '../appointments/appointmentSql';
+import type { AuthenticatedUser } from '../auth/tokens';
 
 const selectPendingPushes = defineQuery(db => {
   const isReminder = sql`starts_with(${pushes.id}, ${pushes.appointmentId} || ':') is true`;
+  const isForStaff = sql`${pushes.target} ->> 'type' = 'staff_appointment'`;
   const isReminderCurrent = and(
     isBooked,
     gt(appointments.startAt, sql.placeholder('now')),
@@ -35,6 +37,7 @@ const selectPendingPushes = defineQuery(db => {
         eq(devices.tokenId, sql.placeholder('tokenId')),
         not(pushes.acknowledged),
         or(not(isReminder), isReminderCurrent),
+        or(not(isForStaff), sql`${sql.placeholder('isStaff')}`),
       ),
     )
     .orderBy(pushes.sequenceNumber)
@@ -42,12 +45,16 @@ const selectPendingPushes = defineQuery(db => {
     .prepare('select_pending_pushes');
 });
 
-/** Lists a device's unacknowledged pushes, oldest first, without reminders that no longer apply. */
+/** Lists a device's unacknowledged pushes, oldest first, without those that no longer apply. */
 export function listPendingPushes(
   { db, clock }: ServerContext,
-  tokenId: string,
+  { tokenId, staffId }: AuthenticatedUser,
 ): Promise<PushPayload[]> {
-  return selectPendingPushes(db).execute({ tokenId, now: clock.getTime() });
+  return selectPendingPushes(db).execute({
+    tokenId,
+    isStaff: staffId !== null,
+    now: clock.getTime(),
+  });
 }
 
 export async function acknowledgePushes(

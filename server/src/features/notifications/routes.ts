@@ -23,7 +23,7 @@ export function registerNotificationRoutes(
     '/notifications',
     { schema: { response: { 200: createListSchema(pushPayloadSchema) } } },
     async request => ({
-      items: await listPendingPushes(context, request.user.tokenId),
+      items: await listPendingPushes(context, request.user),
     }),
   );
 

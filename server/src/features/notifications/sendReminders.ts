@@ -6,7 +6,7 @@ import { authTokens, users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
 import { devices } from '../../db/schema/notifications';
 import { getAppointment } from '../appointments/appointmentDetails';
-import { isBooked } from '../appointments/statusConditions';
+import { isBooked } from '../appointments/appointmentSql';
 import { sendPushToUser } from './devices';
 import { getReminderId, REMINDER_KINDS } from './reminderRules';
 

@@ -7,7 +7,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { appointments } from '../../db/schema/appointments';
 import { patchTests } from '../../db/schema/personRecords';
 import { services } from '../../db/schema/studio';
-import { isBooked, isHeld } from '../appointments/statusConditions';
+import { isBooked, isHeld } from '../appointments/appointmentSql';
 
 // These expressions need `services` in the query.
 

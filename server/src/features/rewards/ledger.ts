@@ -15,6 +15,29 @@ import { lockAccount } from '../account/lockAccount';
 import { computeVisitPoints } from './pointsRules';
 import { getPointsTotals } from './pointsTotals';
 
+const selectEntryByRequestId = defineQuery(db =>
+  db
+    .select()
+    .from(pointsEntries)
+    .where(
+      and(
+        eq(pointsEntries.userId, sql.placeholder('userId')),
+        eq(pointsEntries.requestId, sql.placeholder('requestId')),
+      ),
+    )
+    .prepare('select_entry_by_request_id'),
+);
+
+function serializeManualEntry(
+  entry: typeof pointsEntries.$inferSelect,
+): PointsEntry {
+  return {
+    ...entry,
+    serviceName: null,
+    createdAt: entry.createdAt.toISOString(),
+  };
+}
+
 /** Appends a staff member's redemption or adjustment. */
 export function changePoints(
   { db, clock }: ServerContext,
@@ -23,6 +46,13 @@ export function changePoints(
 ): Promise<PointsEntry> {
   return runTransaction(db, async transaction => {
     await lockAccount(transaction, userId);
+    const [earlierEntry] = await selectEntryByRequestId(transaction).execute({
+      userId,
+      requestId: change.requestId,
+    });
+    if (earlierEntry) {
+      return serializeManualEntry(earlierEntry);
+    }
     const { points, lifetimePoints } = await getPointsTotals(
       transaction,
       userId,
@@ -49,11 +79,7 @@ export function changePoints(
         .values({ ...change, userId, createdAt: clock.getTime() })
         .returning(),
     );
-    return {
-      ...entry,
-      serviceName: null,
-      createdAt: entry.createdAt.toISOString(),
-    };
+    return serializeManualEntry(entry);
   });
 }
 
@@ -88,14 +114,12 @@ export async function reconcileVisitPoints(
     expectedPoints - entries.reduce((total, entry) => total + entry.delta, 0);
 
   if (userId && delta !== 0) {
-    await transaction
-      .insert(pointsEntries)
-      .values({
-        userId,
-        appointmentId,
-        delta,
-        reason: entries.length === 0 ? 'visit' : 'adjust',
-        createdAt: now,
-      });
+    await transaction.insert(pointsEntries).values({
+      userId,
+      appointmentId,
+      delta,
+      reason: entries.length === 0 ? 'visit' : 'adjust',
+      createdAt: now,
+    });
   }
 }

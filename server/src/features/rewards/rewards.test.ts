@@ -42,6 +42,19 @@ test.each([
   },
 );
 
+test('a change that is repeated with one requestId applies once', async () => {
+  await sendConcurrently(3, () =>
+    staff.post(`/staff/clients/${client.id}/points`, {
+      reason: 'adjust',
+      delta: 100,
+      note: 'Apology',
+      requestId: 'request-1',
+    }),
+  );
+
+  expect((await getRewards()).points).toBe(100);
+});
+
 test('redeeming lowers the balance but not the tier', async () => {
   await postPoints('adjust', 750);
 

@@ -60,6 +60,12 @@ describe('the preview', () => {
     ).toEqual([]);
   });
 
+  test('lists an appointment that overran its shift when the shift is removed', async () => {
+    const { id } = await bookAsStaff(studio, '2027-01-13 16:15');
+
+    expect(await previewStaffChanges({ weeklyHours: [] })).toContain(id);
+  });
+
   test('lists an appointment outside the hours on a new day off', async () => {
     const eveningAppointment = await bookAsStaff(studio, '2027-01-13 19:00');
 

@@ -7,10 +7,13 @@ import {
   type Executor,
   type Transaction,
 } from '../../db/connection';
-import { convertToEpochMs } from '../../db/expressions';
 import { appointments } from '../../db/schema/appointments';
 import { defineAppointmentQuery } from '../appointments/appointmentDetails';
-import { blocksRange, isUpcoming } from '../appointments/statusConditions';
+import {
+  appointmentInterval,
+  isUpcoming,
+  occupiesRange,
+} from '../appointments/appointmentSql';
 import { getStaffMember } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
 import { isAffectedByChanges } from './conflictRules';
@@ -20,8 +23,7 @@ const selectStaffBookings = defineQuery(db =>
     .select({
       id: appointments.id,
       serviceId: appointments.serviceId,
-      start: convertToEpochMs(appointments.startAt),
-      end: convertToEpochMs(appointments.endAt),
+      ...appointmentInterval,
     })
     .from(appointments)
     .where(
@@ -46,7 +48,7 @@ async function findAffectedIds(
       .where(
         and(
           isUpcoming(now),
-          blocksRange(new Date(start), new Date(end)),
+          occupiesRange(new Date(start), new Date(end)),
           gt(appointments.endAt, new Date(start)),
           staffId ? eq(appointments.staffId, staffId) : undefined,
         ),

@@ -1,62 +1,79 @@
 import type { StaffChanges } from '@featherline/contract/schedule';
-import type { StaffMember } from '@featherline/contract/staffMembers';
+import type { Shift, StaffMember } from '@featherline/contract/staffMembers';
 import { getLocalDate } from '@featherline/contract/time/localTime';
 import { getShiftIntervals } from '../slots/availability';
-import type { Interval } from '../slots/intervals';
+import { type Interval, subtractIntervals } from '../slots/intervals';
 
 export interface BookedInterval extends Interval {
   serviceId: string;
 }
 
-type Conflict =
-  'inactive' | 'service_not_offered' | 'day_off' | 'outside_hours';
-
-/** Lists the reasons why a staff member's settings rule out an appointment. */
-export function listConflicts(
+function measureTimeOutsideHours(
   appointment: BookedInterval,
-  staffMember: StaffMember,
+  weeklyHours: Shift[],
+  date: string,
   timeZone: string,
-): Conflict[] {
-  const date = getLocalDate(appointment.start, timeZone);
+): number {
   const shifts = getShiftIntervals(
-    { weeklyHours: staffMember.weeklyHours, daysOff: [] },
+    { weeklyHours, daysOff: [] },
     date,
     timeZone,
   );
-  const conflicts: Conflict[] = [];
-
-  if (!staffMember.active) {
-    conflicts.push('inactive');
-  }
-  if (!staffMember.serviceIds.includes(appointment.serviceId)) {
-    conflicts.push('service_not_offered');
-  }
-  if (staffMember.daysOff.includes(date)) {
-    conflicts.push('day_off');
-  }
-  if (
-    !shifts.some(
-      shift => shift.start <= appointment.start && appointment.end <= shift.end,
-    )
-  ) {
-    conflicts.push('outside_hours');
-  }
-  return conflicts;
+  return subtractIntervals([appointment], shifts).reduce(
+    (total, { start, end }) => total + end - start,
+    0,
+  );
 }
 
-/** Only a new conflict counts, because staff may have booked outside the hours on purpose. */
+/** Whether a staff member's settings rule out an appointment. */
+export function hasConflict(
+  appointment: BookedInterval,
+  staffMember: StaffMember,
+  timeZone: string,
+): boolean {
+  const date = getLocalDate(appointment.start, timeZone);
+  return (
+    !staffMember.active ||
+    !staffMember.serviceIds.includes(appointment.serviceId) ||
+    staffMember.daysOff.includes(date) ||
+    measureTimeOutsideHours(
+      appointment,
+      staffMember.weeklyHours,
+      date,
+      timeZone,
+    ) > 0
+  );
+}
+
+/** Only what `changes` take away counts, because staff may have booked outside the hours on purpose. */
 export function isAffectedByChanges(
   appointment: BookedInterval,
   staffMember: StaffMember,
   changes: StaffChanges,
   timeZone: string,
 ): boolean {
-  return listConflicts(
-    appointment,
-    { ...staffMember, ...changes },
-    timeZone,
-  ).some(
-    conflict =>
-      !listConflicts(appointment, staffMember, timeZone).includes(conflict),
-  );
+  const { active, serviceIds, daysOff, weeklyHours } = changes;
+  const date = getLocalDate(appointment.start, timeZone);
+
+  const losesStaffMember = active === false && staffMember.active;
+  const losesService =
+    serviceIds &&
+    !serviceIds.includes(appointment.serviceId) &&
+    staffMember.serviceIds.includes(appointment.serviceId);
+  const losesDay =
+    daysOff?.includes(date) && !staffMember.daysOff.includes(date);
+  const timeOutsideHours = weeklyHours
+    ? measureTimeOutsideHours(appointment, weeklyHours, date, timeZone)
+    : 0;
+  const losesHours =
+    timeOutsideHours > 0 &&
+    timeOutsideHours >
+      measureTimeOutsideHours(
+        appointment,
+        staffMember.weeklyHours,
+        date,
+        timeZone,
+      );
+
+  return losesStaffMember || losesService || losesDay || losesHours;
 }

@@ -11,11 +11,11 @@ import {
   defineAppointmentQuery,
   getAppointment,
 } from '../appointments/appointmentDetails';
-import { isBooked, isUpcoming } from '../appointments/statusConditions';
+import { isBooked, isUpcoming } from '../appointments/appointmentSql';
 import { overlapsAny, parseInterval } from '../slots/intervals';
 import { listStaffMembers } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
-import { listConflicts } from './conflictRules';
+import { hasConflict } from './conflictRules';
 import { filterTimeOff, listTimeOff } from './timeOff';
 
 const OVERDUE_AFTER_MS = 12 * HOUR_MS;
@@ -52,8 +52,7 @@ async function listConflictingAppointments(
     const { start, end } = parseInterval(times);
     const staffMember = getOnlyRow(team.filter(({ id }) => id === staffId));
     return (
-      listConflicts({ start, end, serviceId }, staffMember, timeZone).length >
-        0 ||
+      hasConflict({ start, end, serviceId }, staffMember, timeZone) ||
       overlapsAny(
         filterTimeOff(timeOff, staffId).map(parseInterval),
         start,

@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '../../db/connection';
 import { appointments } from '../../db/schema/appointments';
-import { isHeld } from '../appointments/statusConditions';
+import { isHeld } from '../appointments/appointmentSql';
 
 const deleteExpiredHolds = defineQuery(db =>
   db

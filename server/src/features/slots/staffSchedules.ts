@@ -8,7 +8,7 @@ import {
   staffServices,
   timeOffPeriods,
 } from '../../db/schema/studio';
-import { blocksRange, isBooked } from '../appointments/statusConditions';
+import { isBooked, occupiesRange } from '../appointments/appointmentSql';
 import type { StaffSchedule } from './availability';
 import type { Interval } from './intervals';
 
@@ -72,7 +72,7 @@ const selectStaffSchedules = defineQuery(db => {
     .where(
       and(
         eq(appointments.staffId, staffMembers.id),
-        blocksRange(from, until),
+        occupiesRange(from, until),
         or(isBooked, isCurrentHoldOfOtherAccount),
         sql`${appointments.id} is distinct from ${sql.placeholder('replacedAppointmentId')}`,
       ),

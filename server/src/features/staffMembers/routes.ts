@@ -46,7 +46,8 @@ export function registerStaffMemberRoutes(
         response: { 200: staffMemberSchema },
       },
     },
-    request => updateStaffMember(context, request.params.id, request.body),
+    request =>
+      updateStaffMember(context, request.user, request.params.id, request.body),
   );
 
   server.patch(
@@ -58,6 +59,7 @@ export function registerStaffMemberRoutes(
         response: { 200: staffMemberSchema },
       },
     },
-    request => updateStaffMember(context, request.params.id, request.body),
+    request =>
+      updateStaffMember(context, request.user, request.params.id, request.body),
   );
 }

@@ -6,9 +6,12 @@ import type {
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { getOnlyRow } from '../../db/rows';
 import { services, staffMembers, staffServices } from '../../db/schema/studio';
 import { ApiError } from '../../http/ApiError';
 import { requestTask } from '../../jobs/requestTask';
+import { assertAdmin } from '../auth/access';
+import type { AuthenticatedUser } from '../auth/tokens';
 import { flagAffectedAppointments } from '../schedule/affectedAppointments';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 import { upsertStaffAccount } from './staffAccounts';
@@ -40,24 +43,35 @@ async function replaceServices(
   }
 }
 
+async function assertNotOnTeam(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  if (
+    (await transaction.$count(staffMembers, eq(staffMembers.userId, userId))) >
+    0
+  ) {
+    throw new ApiError(
+      'staff_member_exists',
+      'Someone on the team already has this e-mail address',
+      { field: 'email' },
+    );
+  }
+}
+
 export function createStaffMember(
   context: ServerContext,
   { email, serviceIds = [], ...details }: CreateStaffMemberRequest,
 ): Promise<StaffMember> {
   return runScheduleTransaction(context, async (transaction, now) => {
     const user = await upsertStaffAccount(transaction, email, now);
-    const [staffMember] = await transaction
-      .insert(staffMembers)
-      .values({ ...details, userId: user.id })
-      .onConflictDoNothing()
-      .returning({ id: staffMembers.id });
-    if (!staffMember) {
-      throw new ApiError(
-        'staff_member_exists',
-        'Someone on the team already has this e-mail address',
-        { field: 'email' },
-      );
-    }
+    await assertNotOnTeam(transaction, user.id);
+    const staffMember = getOnlyRow(
+      await transaction
+        .insert(staffMembers)
+        .values({ ...details, userId: user.id })
+        .returning({ id: staffMembers.id }),
+    );
     await replaceServices(transaction, staffMember.id, serviceIds);
     await requestTask(transaction, 'alert_waitlist');
     return getStaffMember(transaction, staffMember.id);
@@ -78,8 +92,36 @@ async function assertAdminRemains(transaction: Transaction): Promise<void> {
   }
 }
 
+/** Lets an admin correct an address until someone has signed in with it. */
+async function changeEmail(
+  transaction: Transaction,
+  staffMember: StaffMember,
+  email: string,
+  editor: AuthenticatedUser,
+  now: Date,
+): Promise<void> {
+  if (email === staffMember.email) {
+    return;
+  }
+  assertAdmin(editor);
+  if (staffMember.claimed) {
+    throw new ApiError(
+      'account_claimed',
+      `${staffMember.displayName} has signed in, so only they can change their address`,
+      { field: 'email' },
+    );
+  }
+  const { id: userId } = await upsertStaffAccount(transaction, email, now);
+  await assertNotOnTeam(transaction, userId);
+  await transaction
+    .update(staffMembers)
+    .set({ userId })
+    .where(eq(staffMembers.id, staffMember.id));
+}
+
 export function updateStaffMember(
   context: ServerContext,
+  editor: AuthenticatedUser,
   staffId: string,
   changes: StaffChanges,
 ): Promise<StaffMember> {
@@ -90,7 +132,16 @@ export function updateStaffMember(
       now,
     );
 
-    const { serviceIds, ...columnChanges } = changes;
+    const { serviceIds, email, ...columnChanges } = changes;
+    if (email) {
+      await changeEmail(
+        transaction,
+        await getStaffMember(transaction, staffId),
+        email,
+        editor,
+        now,
+      );
+    }
     await transaction
       .update(staffMembers)
       .set({ ...columnChanges, updatedAt: now })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createClient,
   createService,
@@ -135,4 +135,35 @@ test('staff cannot make themselves an admin through an update', async () => {
       })
     ).json().isAdmin,
   ).toBe(false);
+});
+
+describe('a mistyped e-mail address', () => {
+  let memberUrl;
+
+  beforeEach(async () => {
+    memberUrl = `/staff/members/${(await postStaffMember({ email: 'typo@example.com' })).json().id}`;
+  });
+
+  test('loses staff access to the corrected one', async () => {
+    await admin.patch(memberUrl, { email: 'noor@example.com' });
+
+    expect((await signInWithCode('typo@example.com')).user.role).toBe('client');
+    expect((await signInWithCode('noor@example.com')).user.role).toBe('staff');
+  });
+
+  test('can be corrected only by an admin', async () => {
+    const { user } = await createStaffMember(service);
+
+    expect(
+      (await user.patch(memberUrl, { email: 'noor@example.com' })).statusCode,
+    ).toBe(403);
+  });
+
+  test('cannot be changed once it is verified', async () => {
+    await signInWithCode('typo@example.com');
+
+    expect(
+      (await admin.patch(memberUrl, { email: 'noor@example.com' })).json().code,
+    ).toBe('account_claimed');
+  });
 });

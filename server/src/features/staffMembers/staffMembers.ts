@@ -13,6 +13,7 @@ const selectStaffMembers = defineQuery(db =>
     .select({
       ...getTableColumns(staffMembers),
       email: users.email,
+      claimed: sql<boolean>`${users.claimedAt} is not null`,
       serviceIds: sql<
         string[]
       >`array${db.select({ id: staffServices.serviceId }).from(staffServices).where(eq(staffServices.staffId, staffMembers.id))}`,

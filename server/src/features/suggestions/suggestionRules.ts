@@ -41,7 +41,7 @@ function chooseReviewInvite(
   return appointment && { type: 'review', appointmentId: appointment.id };
 }
 
-/** Whether the person has an upcoming or a later appointment in the same category. */
+/** Whether the person has an upcoming appointment in the same category, or a later one with its own interval. */
 function isSuperseded(
   appointment: RecentAppointment,
   recentAppointments: RecentAppointment[],
@@ -50,7 +50,9 @@ function isSuperseded(
     other =>
       other.personId === appointment.personId &&
       other.category === appointment.category &&
-      (other.status === 'booked' || other.startAt > appointment.startAt),
+      (other.status === 'booked' ||
+        (other.rebookIntervalDays !== null &&
+          other.startAt > appointment.startAt)),
   );
 }
 

@@ -132,6 +132,16 @@ describe('two weeks after a completed visit', () => {
     },
   );
 
+  test('a later add-on without an interval leaves it in place', async () => {
+    await createCompletedAppointment(
+      studio,
+      '2026-12-22 10:00',
+      await createOfferedService('lash'),
+    );
+
+    expect((await getSuggestion()).appointment.id).toBe(appointment.id);
+  });
+
   test('an earlier visit in the category is not suggested', async () => {
     await createCompletedAppointment(studio, '2026-11-30 10:00');
 

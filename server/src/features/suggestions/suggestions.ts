@@ -13,7 +13,7 @@ import { reviews } from '../../db/schema/rewards';
 import { services } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
 import { getAppointment } from '../appointments/appointmentDetails';
-import { isUpcoming } from '../appointments/statusConditions';
+import { isUpcoming } from '../appointments/appointmentSql';
 import { hasBlockingReaction } from '../patchTests/patchTestConditions';
 import { getStudioSettings } from '../studio/settings';
 import { chooseSuggestion } from './suggestionRules';

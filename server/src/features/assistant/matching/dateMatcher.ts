@@ -7,6 +7,7 @@ const DAYS_PER_WEEK = 7;
 const DAYS_PER_LEAP_YEAR = 366;
 const SATURDAY = 6;
 const SUNDAY = 0;
+const MONDAY = 1;
 
 const weekdayNames = moment.weekdays().map(name => name.toLowerCase());
 const monthPattern = [...moment.months(), ...moment.monthsShort()].join('|');
@@ -59,11 +60,17 @@ export function matchDates(terms: Term[], today: string): string[] {
     return findNextDate(today, dateSuffix);
   }
 
+  // In "Friday in three weeks", the next Friday would be the wrong one.
+  if (mentions('weeks') || mentions('after next')) {
+    return [];
+  }
+  const nextMonday = getNextWeekday(addDays(today, 1), MONDAY);
+
   const dates = weekdayNames.flatMap((name, weekday) => {
     const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
     const firstDate = mentions(`next ${name}`) ? addDays(today, 1) : today;
     return mentions(name) || (isWeekend && mentions('weekend'))
-      ? getNextWeekday(firstDate, weekday)
+      ? getNextWeekday(mentions('next week') ? nextMonday : firstDate, weekday)
       : [];
   });
   if (mentions('tomorrow')) {

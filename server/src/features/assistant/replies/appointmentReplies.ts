@@ -2,6 +2,7 @@ import type {
   Appointment,
   AppointmentPeriod,
 } from '@featherline/contract/appointments';
+import { describeService } from '@featherline/contract/formatting/appointments';
 import {
   formatDateTime,
   formatStudioDate,
@@ -37,15 +38,8 @@ export async function listKeptAppointments(
   );
 }
 
-function describeAppointment({
-  serviceName,
-  staffName,
-  personId,
-  ownerId,
-  personName,
-}: Appointment): string {
-  const person = personId === ownerId ? '' : ` for ${personName}`;
-  return `${serviceName}${person} with ${staffName}`;
+function describeAppointment(appointment: Appointment): string {
+  return `${describeService(appointment)} with ${appointment.staffName}`;
 }
 
 function formatAppointmentList(
@@ -68,11 +62,16 @@ function formatAppointmentList(
 
 /** Whether the appointment is for a service that the question mentions. Any is, when it mentions none. */
 function isMentionedService(
-  { serviceId }: Appointment,
+  { serviceId, serviceCategory }: Appointment,
   { serviceMatch: { named, inCategory } }: Question,
 ): boolean {
-  const services = named.length > 0 ? named : inCategory;
-  return services.length === 0 || services.some(({ id }) => id === serviceId);
+  if (named.length > 0) {
+    return named.some(({ id }) => id === serviceId);
+  }
+  return (
+    inCategory.length === 0 ||
+    inCategory.some(({ category }) => category === serviceCategory)
+  );
 }
 
 async function buildPastReply(

@@ -1,9 +1,12 @@
+import type { Appointment } from '@featherline/contract/appointments';
+import { formatStudioDate } from '@featherline/contract/formatting/studioTime';
 import {
   formatDuration,
   formatPrice,
 } from '@featherline/contract/formatting/text';
 import type { AssistantContext, MenuService } from '../assistant';
 import { hasConcept, isFaqTopic } from '../language/terms';
+import { listKeptAppointments } from './appointmentReplies';
 import {
   buildUnsureReply,
   formatBulletList,
@@ -12,6 +15,7 @@ import {
   listCallChips,
   type Question,
   type Reply,
+  VISITS_CHIP,
 } from './reply';
 import {
   addUncertaintyNote,
@@ -38,16 +42,19 @@ function buildMenuReply(
   }
 
   const services = selectDiscussedServices(question, context);
-  const patchTestNote = formatPatchTestNote(services, studio);
+  const shownServices =
+    services.length > 0 ? services : selectMenuSection(question, context);
+  const patchTestNote = formatPatchTestNote(
+    shownServices.length === 1 ? shownServices : services,
+    studio,
+  );
   return {
     text: joinParagraphs(
       question.serviceMatch.hasUnlistedTreatment &&
         (services.length > 0
           ? 'I can’t find exactly that on our menu, but this may be close.'
           : UNLISTED_TREATMENT_NOTE),
-      formatAnswer(
-        services.length > 0 ? services : selectMenuSection(question, context),
-      ),
+      formatAnswer(shownServices),
       patchTestNote,
     ),
     chips: [
@@ -83,14 +90,42 @@ function formatServiceDuration(service: MenuService): string {
   return formatDuration(service.durationMin);
 }
 
-function describeService(service: MenuService): string {
+function summarizeService(service: MenuService): string {
   return `${service.name} is ${formatServicePrice(service)} and takes ${formatServiceDuration(service)}. ${service.description}`.trim();
 }
 
-export function buildPriceReply(
+/** Finds the appointment that the previous reply showed, if the question still refers to it. */
+async function findDiscussedAppointment(
   question: Question,
   context: AssistantContext,
-): Reply {
+): Promise<Appointment | undefined> {
+  if (
+    context.previousTopic?.intent !== 'list_appointments' ||
+    question.serviceMatch.named.length > 0
+  ) {
+    return undefined;
+  }
+  const [service] = selectDiscussedServices(question, context);
+  const appointments = [
+    ...(await listKeptAppointments(context, 'upcoming')),
+    ...(await listKeptAppointments(context, 'past')),
+  ];
+  return appointments.find(({ serviceId }) => serviceId === service?.id);
+}
+
+export async function buildPriceReply(
+  question: Question,
+  context: AssistantContext,
+): Promise<Reply> {
+  const appointment = await findDiscussedAppointment(question, context);
+  if (appointment) {
+    const { serviceId, serviceName, priceCents, start } = appointment;
+    return {
+      text: `${serviceName} on ${formatStudioDate(start, context.studio.timeZone, 'short')} is booked at ${formatPrice(priceCents)}.`,
+      chips: [VISITS_CHIP],
+      serviceIds: [serviceId],
+    };
+  }
   return buildMenuReply(question, context, services => {
     const service = getOnlyService(services);
     return service
@@ -130,7 +165,7 @@ export function buildServiceInfoReply(
   const reply = buildMenuReply(question, context, services =>
     services.length > MAX_DESCRIBED_SERVICES
       ? formatServiceList('Here’s what we offer:', services, formatServicePrice)
-      : joinParagraphs(...services.map(describeService)),
+      : joinParagraphs(...services.map(summarizeService)),
   );
   return addUncertaintyNote(reply, terms, studio);
 }
