@@ -51,6 +51,8 @@ export function useConnectionMonitor(): void {
   );
 
   useEffect(() => {
+    // Android can recreate the activity while this module keeps its state.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', status =>
       focusManager.setFocused(status === 'active'),
     );

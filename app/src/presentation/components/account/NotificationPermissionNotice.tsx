@@ -19,7 +19,7 @@ export function NotificationPermissionNotice(): React.ReactNode {
         tone="warning"
         icon={BellOff}
         title="Notifications are off on this phone"
-        message="Reminders and changes from the studio can’t be shown until you allow them."
+        message="Reminders and booking changes can’t be shown until you allow them."
       >
         {request.data === false ? (
           <Button

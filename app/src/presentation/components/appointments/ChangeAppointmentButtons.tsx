@@ -5,11 +5,13 @@ import { formatZonedDateTime } from '../../../domain/zonedTime';
 import { useCancelAppointment } from '../../hooks/useAppointments';
 import { useStartBooking } from '../../hooks/useBooking';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useServices } from '../../hooks/useServices';
 import { useStudio } from '../../hooks/useStudio';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Flex';
 import { Notice } from '../common/Notice';
 import { Caption } from '../common/Text';
+import { showToast } from '../common/ToastHost';
 import { ConfirmedButton } from '../sheets/ConfirmedButton';
 
 /** Reschedule and Cancel. Inside 24 hours, both show the studio's policy first. */
@@ -21,6 +23,7 @@ export function ChangeAppointmentButtons({
   const { cancellationPolicy, timeZone } = useStudio();
   const now = useServerTime();
   const startBooking = useStartBooking();
+  const { data: services } = useServices();
   const cancellation = useCancelAppointment();
 
   const isLate = now > Date.parse(appointment.freeCancellationUntil);
@@ -38,6 +41,13 @@ export function ChangeAppointmentButtons({
   } as const;
 
   function startReschedule(): void {
+    if (services?.every(({ id }) => id !== appointment.serviceId)) {
+      showToast(
+        `${appointment.serviceName} is no longer on the menu. Please call the studio to move this visit.`,
+        'error',
+      );
+      return;
+    }
     startBooking({
       ...getBookingChoices(appointment),
       replacedAppointmentId: appointment.id,

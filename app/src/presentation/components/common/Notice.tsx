@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colorsByTone, type Tone } from '../../theme/tones';
 import { Card } from './Card';
 import { Column, Row } from './Flex';
@@ -23,6 +24,8 @@ export function Notice({
   children,
 }: NoticeProps): React.JSX.Element {
   const { background, content } = colorsByTone[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
+
   return (
     <Card backgroundColor={background}>
       <Row align="flex-start">

@@ -22,20 +22,20 @@ export function SummaryCard({
 }: SummaryCardProps): React.JSX.Element {
   return (
     <Card onPress={onPress} style={[styles.card, !icon && styles.compact]}>
-      <Row gap="xs" align="flex-start">
-        <Column fill gap="none" accessible={!onPress}>
+      <Column gap="none" accessible={!onPress}>
+        <Row gap="xs" justify="space-between">
           <Text
-            variant={icon ? 'title' : 'heading'}
+            variant={icon ? 'smallTitle' : 'heading'}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {value}
           </Text>
-          <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {label}
-          </Caption>
-        </Column>
-        {icon && <Icon icon={icon} />}
-      </Row>
+          {icon && <Icon icon={icon} />}
+        </Row>
+        <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {label}
+        </Caption>
+      </Column>
     </Card>
   );
 }

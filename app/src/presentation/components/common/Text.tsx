@@ -33,7 +33,7 @@ export function Text({
       {...textProps}
       style={[
         textStyles[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
     />

@@ -18,7 +18,8 @@ export interface TouchableProps extends Omit<
 /** The base of every control: a thumb-sized target that shows presses and its disabled state. */
 export function Touchable({
   role = 'button',
-  disabled,
+  // Android keeps a view disabled when the prop goes from true to undefined.
+  disabled = false,
   style,
   ...pressableProps
 }: TouchableProps): React.JSX.Element {

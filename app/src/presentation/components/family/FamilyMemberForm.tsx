@@ -14,13 +14,14 @@ import { TextField } from '../forms/TextField';
 
 interface FamilyMemberFormProps extends PropsWithChildren {
   familyMember?: FamilyMember;
-  onSubmit: (details: FamilyMemberDetails) => Promise<void>;
+  onSubmit: (details: FamilyMemberDetails) => Promise<FamilyMember>;
+  onSaved?: (familyMember: FamilyMember) => void;
 }
 
 export function FamilyMemberForm({
   familyMember,
-  onSubmit,
   children,
+  ...formProps
 }: FamilyMemberFormProps): React.JSX.Element {
   const form = useForm({
     resolver: zodResolver(familyMemberDetailsSchema),
@@ -37,7 +38,7 @@ export function FamilyMemberForm({
       title={familyMember ? 'Edit family member' : 'Add a family member'}
       form={form}
       submitLabel="Save"
-      onSubmit={onSubmit}
+      {...formProps}
     >
       <TextField
         control={form.control}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../theme/createStyles';
 import { CONTROL_HEIGHT, radius, spacing } from '../../theme/metrics';
 import { Column } from '../common/Flex';
@@ -18,8 +19,9 @@ export interface FieldFrameProps {
 }
 
 export function FieldError({ message }: { message?: string }): React.ReactNode {
+  useAnnouncement(message);
   return message ? (
-    <Caption color="error" role="alert" aria-live="polite">
+    <Caption color="error" role="alert">
       {message}
     </Caption>
   ) : null;

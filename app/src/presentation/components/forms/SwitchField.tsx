@@ -31,7 +31,8 @@ export function SwitchCard({
         subtitle={description}
         trailing={
           <Switch
-            aria-label={label}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={label}
             value={value}
             disabled={disabled}
             onValueChange={onChange}

@@ -1,36 +1,44 @@
 import {
-  CommonActions,
   type NavigationAction,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
 
-const DISCARD_ACTION = {
-  ...CommonActions.goBack(),
-  payload: { discardsChanges: true },
-};
+let isGuardSuspended = false;
 
-/** Returns a function that closes a form without asking, for when its record has been deleted. */
-export function useDiscardAndClose(): () => void {
-  const navigation = useNavigation();
-  return () => navigation.dispatch(DISCARD_ACTION);
+/** Runs navigation that follows a save or a deletion, which no guard should question. */
+export function navigateUnguarded(navigate: () => void): void {
+  isGuardSuspended = true;
+  try {
+    navigate();
+  } finally {
+    isGuardSuspended = false;
+  }
 }
 
-/** Asks before the screen closes while `hasUnsavedChanges` is true. */
+interface UnsavedChangesGuardProps {
+  /** Asks before the screen closes. */
+  hasUnsavedChanges?: boolean;
+  /** Keeps the screen open, so that the user sees the outcome. */
+  isSaving?: boolean;
+}
+
 export function UnsavedChangesGuard({
-  hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}): React.ReactNode {
+  hasUnsavedChanges = false,
+  isSaving = false,
+}: UnsavedChangesGuardProps): React.ReactNode {
   const navigation = useNavigation();
+  // A covered screen cannot show its question.
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (data.action.payload === DISCARD_ACTION.payload) {
+  usePreventRemove(isFocused && (hasUnsavedChanges || isSaving), ({ data }) => {
+    if (isGuardSuspended) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!isSaving) {
       setBlockedAction(data.action);
     }
   });

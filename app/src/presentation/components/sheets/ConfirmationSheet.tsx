@@ -32,7 +32,7 @@ export function ConfirmationSheet({
   });
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isLocked={confirmation.isPending} onClose={onClose}>
       <Text color="secondaryText">{message}</Text>
       {children}
       {confirmation.isError && (
@@ -45,7 +45,12 @@ export function ConfirmationSheet({
           isLoading={confirmation.isPending}
           onPress={confirmation.mutate}
         />
-        <Button label={dismissLabel} variant="text" onPress={onClose} />
+        <Button
+          label={dismissLabel}
+          variant="text"
+          disabled={confirmation.isPending}
+          onPress={onClose}
+        />
       </Column>
     </Sheet>
   );

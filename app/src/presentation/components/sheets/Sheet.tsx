@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useCallback, useEffect } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,20 +14,9 @@ import { Text } from '../common/Text';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
+  /** Keeps the sheet open, whatever the user does. */
+  isLocked?: boolean;
   onClose: () => void;
-}
-
-function SheetBackdrop(
-  backdropProps: BottomSheetBackdropProps,
-): React.JSX.Element {
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close"
-    />
-  );
 }
 
 function SheetHandle(): React.JSX.Element {
@@ -40,11 +29,25 @@ function SheetHandle(): React.JSX.Element {
  */
 export function Sheet({
   title,
+  isLocked,
   onClose,
   children,
 }: SheetProps): React.JSX.Element {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessibilityLabel="Close"
+        pressBehavior={isLocked ? 'none' : 'close'}
+      />
+    ),
+    [isLocked],
+  );
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -54,11 +57,11 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => !isLocked && onClose()}
     >
       <GestureHandlerRootView>
         <BottomSheet
-          enablePanDownToClose
+          enablePanDownToClose={!isLocked}
           // The default merges the whole sheet into one element for screen readers.
           accessible={false}
           accessibilityRole={null}
@@ -66,7 +69,7 @@ export function Sheet({
           topInset={insets.top + spacing.xl}
           style={styles.sheet}
           backgroundComponent={null}
-          backdropComponent={SheetBackdrop}
+          backdropComponent={renderBackdrop}
           handleComponent={SheetHandle}
           onClose={onClose}
         >
@@ -94,6 +97,7 @@ const useStyles = createStyles(colors => ({
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
     backgroundColor: colors.background,
   },
   handle: {

@@ -3,14 +3,10 @@ import {
   ProfileFields,
   useProfileForm,
 } from '../../components/account/ProfileFields';
-import { showToast } from '../../components/common/ToastHost';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useUpdateProfile } from '../../hooks/useAccount';
-import type { StackScreenProps } from '../../navigation/routes';
 
-export function ProfileFormScreen({
-  navigation,
-}: StackScreenProps<'ProfileForm'>): React.JSX.Element {
+export function ProfileFormScreen(): React.JSX.Element {
   const form = useProfileForm();
   const updateProfile = useUpdateProfile();
 
@@ -21,8 +17,6 @@ export function ProfileFormScreen({
     birthday,
   }: Profile): Promise<void> {
     await updateProfile.mutateAsync({ firstName, lastName, phone, birthday });
-    showToast('Profile saved');
-    navigation.goBack();
   }
 
   return (
@@ -30,6 +24,7 @@ export function ProfileFormScreen({
       title="Your profile"
       form={form}
       submitLabel="Save"
+      savedMessage="Profile saved"
       onSubmit={submitProfile}
     >
       <ProfileFields form={form} />

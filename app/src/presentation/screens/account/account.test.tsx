@@ -13,6 +13,7 @@ import {
   selectTab,
   setSwitch,
   user,
+  waitForRequest,
 } from '../../../../test/renderApp';
 import { themes } from '../../theme/themes';
 
@@ -39,6 +40,17 @@ test('leaving an edited form asks first and can keep the input', async () => {
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Anita');
+});
+
+test('Back during a save keeps the form open for its outcome', async () => {
+  api.setResponse('PATCH /me', () => new Promise(() => {}));
+  await openAccountRow('Edit profile');
+  await pressButton('Save');
+  await waitForRequest('PATCH /me');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('First name')).toBeOnTheScreen();
 });
 
 test('the chosen theme survives a restart', async () => {
@@ -82,6 +94,15 @@ describe('notification permission', () => {
     await setSwitch('Visit reminders', true);
 
     await waitFor(() => expect(devices.notifications.requestCount).toBe(1));
+  });
+
+  test('is offered on Home when a visit’s reminders cannot be shown', async () => {
+    devices.notifications.isAllowed = false;
+    addReminders(api.addAppointment({ owner: user }));
+
+    await renderSignedInApp();
+
+    await expectText('Allow notifications');
   });
 
   test('is read again on return from the system settings', async () => {

@@ -1,7 +1,6 @@
 import {
   COMMENT_MAX_LENGTH,
   REVIEW_EDIT_DAYS,
-  type UpdateReviewRequest,
   updateReviewSchema,
 } from '@featherline/contract/reviews';
 import { REVIEW_POINTS } from '@featherline/contract/rewards';
@@ -9,7 +8,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { formatZonedDateTime } from '../../../domain/zonedTime';
 import { Caption } from '../../components/common/Text';
-import { showToast } from '../../components/common/ToastHost';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { StarsField } from '../../components/reviews/Stars';
@@ -20,7 +18,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 const formSchema = updateReviewSchema.required();
 
 export function ReviewFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'ReviewForm'>): React.JSX.Element {
   const { appointment } = route.params;
@@ -35,23 +32,18 @@ export function ReviewFormScreen({
     },
   });
 
-  async function submitReview(content: UpdateReviewRequest): Promise<void> {
-    await saveReview.mutateAsync(content);
-    showToast(
-      review
-        ? 'Review updated'
-        : `Thank you! You earned ${REVIEW_POINTS} points.`,
-    );
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       title="How was your visit?"
       subtitle={`${appointment.serviceName} with ${appointment.staffName}`}
       form={form}
       submitLabel={review ? 'Save review' : 'Send review'}
-      onSubmit={submitReview}
+      onSubmit={saveReview.mutateAsync}
+      savedMessage={
+        review
+          ? 'Review updated'
+          : `Thank you! You earned ${REVIEW_POINTS} points.`
+      }
     >
       <StarsField control={form.control} name="stars" />
       <TextField

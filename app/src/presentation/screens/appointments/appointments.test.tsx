@@ -40,6 +40,14 @@ async function openCompletedVisit(values) {
 }
 
 describe('rescheduling', () => {
+  test('a service that has left the menu asks the client to call', async () => {
+    await openUpcomingVisit({ service: buildService() });
+
+    await pressButton('Reschedule');
+
+    await expectText(/no longer on the menu. Please call/);
+  });
+
   test('shows the old and the new time', async () => {
     await openUpcomingVisit();
 

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import {
   ProfileFields,
   useProfileForm,
@@ -20,6 +21,8 @@ export function ProfileSetupScreen(): React.JSX.Element {
       form={form}
       submitLabel="Save and continue"
       onSubmit={updateProfile.mutateAsync}
+      // The navigator replaces this screen once the profile is complete.
+      onSaved={() => Keyboard.dismiss()}
     >
       <ProfileFields form={form} />
       <SwitchField

@@ -15,6 +15,10 @@ import { showErrorToast } from '../../components/common/ToastHost';
 import { FieldError } from '../../components/forms/FieldFrame';
 import { LabelledInput } from '../../components/forms/TextField';
 import {
+  navigateUnguarded,
+  UnsavedChangesGuard,
+} from '../../components/forms/UnsavedChangesGuard';
+import {
   useBookHold,
   useBookingDraft,
   useReleaseHoldOnUnmount,
@@ -39,14 +43,14 @@ export function BookConfirmScreen({
     bookHold.mutate(notes, {
       onSuccess(outcome) {
         if (outcome.status === 'booked') {
-          navigation.popToTop();
+          navigateUnguarded(navigation.popToTop);
           navigation.navigate('Booked', { appointment: outcome.appointment });
         }
       },
       onError(error) {
         if (hasErrorCode(error, 'slot_unavailable')) {
           showErrorToast(error);
-          navigation.goBack();
+          navigateUnguarded(navigation.goBack);
         }
       },
     });
@@ -99,6 +103,7 @@ export function BookConfirmScreen({
         label="Cancellation policy"
         text={studio.cancellationPolicy}
       />
+      <UnsavedChangesGuard isSaving={bookHold.isPending} />
     </BookingStep>
   );
 }

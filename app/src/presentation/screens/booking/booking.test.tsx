@@ -159,3 +159,12 @@ test('changing the day sends no request', async () => {
   await expectText('6:00 PM');
   expect(api.listRequests('GET /slots')).toHaveLength(1);
 });
+
+test('Continue tells Android that it is enabled once a service is chosen', async () => {
+  await selectService();
+
+  expect(
+    screen.getByRole('button', { name: 'Continue' }).props.accessibilityState
+      .disabled,
+  ).toBe(false);
+});

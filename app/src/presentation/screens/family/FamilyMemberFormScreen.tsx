@@ -1,8 +1,8 @@
-import type { FamilyMemberDetails } from '@featherline/contract/familyMembers';
+import type { FamilyMember } from '@featherline/contract/familyMembers';
 import { Button } from '../../components/common/Button';
 import { FamilyMemberForm } from '../../components/family/FamilyMemberForm';
 import { RemoveFamilyMemberSheet } from '../../components/family/RemoveFamilyMemberSheet';
-import { useDiscardAndClose } from '../../components/forms/UnsavedChangesGuard';
+import { navigateUnguarded } from '../../components/forms/UnsavedChangesGuard';
 import { useSheetState } from '../../components/sheets/useSheetState';
 import { useBookingDraft } from '../../hooks/useBooking';
 import { useSaveFamilyMember } from '../../hooks/useFamily';
@@ -16,10 +16,8 @@ export function FamilyMemberFormScreen({
   const saveFamilyMember = useSaveFamilyMember(familyMember?.id);
   const [, updateDraft] = useBookingDraft();
   const removalSheet = useSheetState();
-  const discardAndClose = useDiscardAndClose();
 
-  async function submitDetails(details: FamilyMemberDetails): Promise<void> {
-    const { id: personId } = await saveFamilyMember.mutateAsync(details);
+  function closeForm({ id: personId }: FamilyMember): void {
     if (selectsForBooking) {
       updateDraft({ personId });
     }
@@ -27,7 +25,11 @@ export function FamilyMemberFormScreen({
   }
 
   return (
-    <FamilyMemberForm familyMember={familyMember} onSubmit={submitDetails}>
+    <FamilyMemberForm
+      familyMember={familyMember}
+      onSubmit={saveFamilyMember.mutateAsync}
+      onSaved={closeForm}
+    >
       {familyMember && (
         <Button
           label="Remove from family"
@@ -39,7 +41,7 @@ export function FamilyMemberFormScreen({
       {familyMember && removalSheet.isOpen && (
         <RemoveFamilyMemberSheet
           familyMember={familyMember}
-          onRemoved={discardAndClose}
+          onRemoved={() => navigateUnguarded(navigation.goBack)}
           onClose={removalSheet.close}
         />
       )}

@@ -1,3 +1,4 @@
+import { NotificationPermissionNotice } from '../../components/account/NotificationPermissionNotice';
 import { NoAppointmentsState } from '../../components/appointments/NoAppointmentsState';
 import { Card } from '../../components/common/Card';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
@@ -40,6 +41,9 @@ export function HomeScreen(): React.JSX.Element {
       <HomeShortcuts />
       {suggestion && <SuggestionCard suggestion={suggestion} />}
       <PointsCard />
+      {upcomingQuery.data?.some(({ reminders }) => reminders.length > 0) && (
+        <NotificationPermissionNotice />
+      )}
     </Screen>
   );
 }

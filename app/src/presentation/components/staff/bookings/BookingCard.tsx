@@ -40,18 +40,26 @@ export function BookingCard({
           navigation.navigate('StaffAppointment', { appointmentId })
         }
       >
-        <Row align="flex-start">
-          <Column fill gap="xs" align="flex-start">
+        <Column gap="xs">
+          <Row justify="space-between">
             <Text variant="captionBold" color="primary">
               {showsDate
                 ? formatZonedDateTime(start, timeZone)
                 : formatZonedTimeRange(start, end, timeZone)}
             </Text>
-            <Text variant="heading">{getPersonName(appointment)}</Text>
-            <Caption>
-              {appointment.serviceName} with {appointment.staffName}
-            </Caption>
-            {notes !== '' && <Caption color="text">“{notes}”</Caption>}
+            <Text variant="bodyBold">
+              {formatPrice(appointment.priceCents)}
+            </Text>
+          </Row>
+          <Text variant="heading">{getPersonName(appointment)}</Text>
+          <Caption>
+            {appointment.serviceName} with {appointment.staffName}
+          </Caption>
+          {notes !== '' && <Caption color="text">“{notes}”</Caption>}
+          <Row wrap gap="xs">
+            {appointment.status !== 'booked' && (
+              <StatusBadge appointment={appointment} />
+            )}
             {appointment.browTryOn && (
               <Badge
                 icon={ScanFace}
@@ -59,16 +67,8 @@ export function BookingCard({
               />
             )}
             <PatchTestBadge status={appointment.patchTestStatus} />
-          </Column>
-          <Column gap="sm" align="flex-end">
-            <Text variant="bodyBold">
-              {formatPrice(appointment.priceCents)}
-            </Text>
-            {appointment.status !== 'booked' && (
-              <StatusBadge appointment={appointment} />
-            )}
-          </Column>
-        </Row>
+          </Row>
+        </Column>
       </Touchable>
       {children}
     </Card>

@@ -1,4 +1,5 @@
 import {
+  type Appointment,
   NOTES_MAX_LENGTH,
   notesSchema,
 } from '@featherline/contract/appointments';
@@ -33,7 +34,7 @@ const formSchema = z.object({
   notes: notesSchema,
 });
 
-export interface BookingTime {
+interface BookingTime {
   staffId: string;
   start: string;
   notes: string;
@@ -46,7 +47,8 @@ interface BookingTimeFormProps extends ScreenTitleProps {
   initialValues: { staffId: string; date: string; start: string };
   hasNotes?: boolean;
   submitLabel: string;
-  onSubmit: (bookingTime: BookingTime) => Promise<void>;
+  onSubmit: (bookingTime: BookingTime) => Promise<Appointment>;
+  onSaved: (appointment: Appointment) => void;
 }
 
 /** The client's artist and slot pickers, plus fields that take any date and time. */

@@ -19,6 +19,8 @@ interface ScheduleChangeFormProps<Input extends FieldValues, Output>
   buildChange: (values: Output) => ScheduleChange;
 }
 
+type Outcome = 'saved' | 'savedWithConflicts' | 'declined';
+
 interface PendingConfirmation {
   affectedAppointments: Appointment[];
   resolve: (isConfirmed: boolean) => void;
@@ -45,20 +47,32 @@ export function ScheduleChangeForm<Input extends FieldValues, Output>({
     return isConfirmed;
   }
 
-  async function submitChange(values: Output): Promise<void> {
+  async function submitChange(values: Output): Promise<Outcome> {
     const change = buildChange(values);
     const affectedAppointments = await preview.mutateAsync(change);
-    if (affectedAppointments.length === 0) {
-      await saveChange.mutateAsync(change);
+    const hasConflicts = affectedAppointments.length > 0;
+    if (hasConflicts && !(await askForConfirmation(affectedAppointments))) {
+      return 'declined';
+    }
+    await saveChange.mutateAsync(change);
+    return hasConflicts ? 'savedWithConflicts' : 'saved';
+  }
+
+  function closeForm(outcome: Outcome): void {
+    if (outcome === 'saved') {
       navigation.goBack();
-    } else if (await askForConfirmation(affectedAppointments)) {
-      await saveChange.mutateAsync(change);
+    } else if (outcome === 'savedWithConflicts') {
       navigation.dispatch(StackActions.replace('FlaggedAppointments'));
     }
   }
 
   return (
-    <FormScreen {...formProps} submitLabel="Save" onSubmit={submitChange}>
+    <FormScreen
+      {...formProps}
+      submitLabel="Save"
+      onSubmit={submitChange}
+      onSaved={closeForm}
+    >
       {children}
       {confirmation && (
         <ConfirmationSheet

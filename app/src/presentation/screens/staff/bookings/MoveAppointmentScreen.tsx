@@ -3,10 +3,7 @@ import { getLocalDate } from '@featherline/contract/time/localTime';
 import { getPersonName } from '../../../../domain/appointments';
 import { formatZonedDateTime } from '../../../../domain/zonedTime';
 import { showToast } from '../../../components/common/ToastHost';
-import {
-  type BookingTime,
-  BookingTimeForm,
-} from '../../../components/staff/bookings/BookingTimeForm';
+import { BookingTimeForm } from '../../../components/staff/bookings/BookingTimeForm';
 import { useMoveAppointment } from '../../../hooks/staff/useStaffAppointments';
 import { useStudio } from '../../../hooks/useStudio';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -18,12 +15,6 @@ export function MoveAppointmentScreen({
   const { appointment, clientId } = route.params;
   const { timeZone } = useStudio();
   const move = useMoveAppointment(appointment.id);
-
-  async function submitMove({ staffId, start }: BookingTime): Promise<void> {
-    await move.mutateAsync({ staffId, start });
-    showToast(`Moved to ${formatZonedDateTime(start, timeZone)}`);
-    navigation.goBack();
-  }
 
   return (
     <BookingTimeForm
@@ -40,7 +31,11 @@ export function MoveAppointmentScreen({
         start: formatStudioTime(appointment.start, timeZone),
       }}
       submitLabel="Move booking"
-      onSubmit={submitMove}
+      onSubmit={({ staffId, start }) => move.mutateAsync({ staffId, start })}
+      onSaved={({ start }) => {
+        showToast(`Moved to ${formatZonedDateTime(start, timeZone)}`);
+        navigation.goBack();
+      }}
     />
   );
 }

@@ -3,10 +3,7 @@ import { getPersonName } from '../../../../domain/appointments';
 import { formatServiceTerms } from '../../../../domain/services';
 import { formatZonedDateTime } from '../../../../domain/zonedTime';
 import { showToast } from '../../../components/common/ToastHost';
-import {
-  type BookingTime,
-  BookingTimeForm,
-} from '../../../components/staff/bookings/BookingTimeForm';
+import { BookingTimeForm } from '../../../components/staff/bookings/BookingTimeForm';
 import { useCreateStaffBooking } from '../../../hooks/staff/useStaffAppointments';
 import { useActiveStaffMembers } from '../../../hooks/staff/useStaffMembers';
 import { useToday } from '../../../hooks/useServerTime';
@@ -27,19 +24,6 @@ export function StaffBookTimeScreen({
   );
   const createBooking = useCreateStaffBooking();
 
-  async function submitBooking(bookingTime: BookingTime): Promise<void> {
-    const appointment = await createBooking.mutateAsync({
-      ...bookingTime,
-      ownerId: clientId,
-      personId,
-      serviceId,
-    });
-    showToast(
-      `${getPersonName(appointment)} is booked for ${formatZonedDateTime(appointment.start, timeZone)}`,
-    );
-    navigation.popToTop();
-  }
-
   return (
     <BookingTimeForm
       title="Pick a time"
@@ -55,7 +39,20 @@ export function StaffBookTimeScreen({
       }}
       hasNotes
       submitLabel="Book visit"
-      onSubmit={submitBooking}
+      onSubmit={bookingTime =>
+        createBooking.mutateAsync({
+          ...bookingTime,
+          ownerId: clientId,
+          personId,
+          serviceId,
+        })
+      }
+      onSaved={appointment => {
+        showToast(
+          `${getPersonName(appointment)} is booked for ${formatZonedDateTime(appointment.start, timeZone)}`,
+        );
+        navigation.popToTop();
+      }}
     />
   );
 }

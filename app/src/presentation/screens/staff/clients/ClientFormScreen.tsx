@@ -1,7 +1,4 @@
-import {
-  type ClientRecord,
-  clientRecordSchema,
-} from '@featherline/contract/clients';
+import { clientRecordSchema } from '@featherline/contract/clients';
 import { formatPhoneNumber } from '@featherline/contract/formatting/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
@@ -32,22 +29,18 @@ export function ClientFormScreen({
   // Autofill would offer the staff member's own details.
   const fieldProps = { control: form.control, autoComplete: 'off' } as const;
 
-  async function submitRecord(record: ClientRecord): Promise<void> {
-    const { id: clientId } = await saveRecord.mutateAsync(record);
-    if (booking) {
-      navigation.replace('StaffBookPerson', { ...booking, clientId });
-    } else {
-      navigation.popTo('Client', { clientId });
-    }
-  }
-
   return (
     <FormScreen
       title={client ? 'Edit client' : 'New client'}
       subtitle="A first name and one way to reach them is enough."
       form={form}
       submitLabel="Save client"
-      onSubmit={submitRecord}
+      onSubmit={saveRecord.mutateAsync}
+      onSaved={({ id: clientId }) =>
+        booking
+          ? navigation.replace('StaffBookPerson', { ...booking, clientId })
+          : navigation.popTo('Client', { clientId })
+      }
     >
       <TextField
         {...fieldProps}

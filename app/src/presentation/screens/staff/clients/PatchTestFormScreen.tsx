@@ -60,7 +60,6 @@ function PatchTestRow({
 }
 
 export function PatchTestFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'PatchTestForm'>): React.JSX.Element {
   const { clientId, personId } = route.params;
@@ -90,7 +89,6 @@ export function PatchTestFormScreen({
       result,
       testedAt: getIsoInstant(date, testedAt, timeZone),
     });
-    navigation.goBack();
   }
 
   return (

@@ -4,6 +4,8 @@ import {
   pointsChangeSchema,
 } from '@featherline/contract/rewards';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getClientName } from '../../../../domain/clients';
@@ -40,12 +42,13 @@ const formsByReason = {
 } as const;
 
 export function PointsChangeFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'PointsChangeForm'>): React.JSX.Element {
   const { clientId, reason } = route.params;
   const { title, direction, labelsByDirection } = formsByReason[reason];
   const { data: client } = useClient(clientId);
+  // A retry after a lost reply reuses this id, so the server applies the change once.
+  const [requestId] = useState(() => nanoid());
   const changePoints = useChangeClientPoints(clientId);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -56,11 +59,11 @@ export function PointsChangeFormScreen({
     values: z.output<typeof formSchema>,
   ): Promise<void> {
     await changePoints.mutateAsync({
+      requestId,
       reason,
       note: values.note,
       delta: values.direction === 'credit' ? values.delta : -values.delta,
     });
-    navigation.goBack();
   }
 
   return (

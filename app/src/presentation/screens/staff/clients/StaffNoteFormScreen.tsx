@@ -1,6 +1,5 @@
 import {
   STAFF_NOTE_MAX_LENGTH,
-  type StaffNote,
   staffNoteSchema,
 } from '@featherline/contract/clients';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -11,7 +10,6 @@ import { useSaveStaffNote } from '../../../hooks/staff/useClients';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 export function StaffNoteFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'StaffNoteForm'>): React.JSX.Element {
   const { clientId, person } = route.params;
@@ -21,18 +19,13 @@ export function StaffNoteFormScreen({
     defaultValues: { personId: person.id, text: person.staffNote },
   });
 
-  async function submitNote(note: StaffNote): Promise<void> {
-    await saveNote.mutateAsync(note);
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       title="Staff notes"
       subtitle={person.name}
       form={form}
       submitLabel="Save notes"
-      onSubmit={submitNote}
+      onSubmit={saveNote.mutateAsync}
     >
       <TextField
         control={form.control}

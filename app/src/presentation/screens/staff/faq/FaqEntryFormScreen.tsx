@@ -1,6 +1,5 @@
 import {
   FAQ_ANSWER_MAX_LENGTH,
-  type FaqEntryDetails,
   faqEntryDetailsSchema,
 } from '@featherline/contract/faq';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -8,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { showToast } from '../../../components/common/ToastHost';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
-import { useDiscardAndClose } from '../../../components/forms/UnsavedChangesGuard';
+import { navigateUnguarded } from '../../../components/forms/UnsavedChangesGuard';
 import { ConfirmedButton } from '../../../components/sheets/ConfirmedButton';
 import {
   useDeleteFaqEntry,
@@ -23,7 +22,6 @@ export function FaqEntryFormScreen({
   const { entry } = route.params;
   const saveEntry = useSaveFaqEntry(entry?.id);
   const deleteEntry = useDeleteFaqEntry();
-  const discardAndClose = useDiscardAndClose();
   const form = useForm({
     resolver: zodResolver(faqEntryDetailsSchema),
     defaultValues: {
@@ -32,16 +30,10 @@ export function FaqEntryFormScreen({
     },
   });
 
-  async function saveAndClose(details: FaqEntryDetails): Promise<void> {
-    await saveEntry.mutateAsync(details);
-    showToast('Answer saved');
-    navigation.goBack();
-  }
-
   async function deleteAndClose(entryId: string): Promise<void> {
     await deleteEntry.mutateAsync(entryId);
     showToast('Answer deleted');
-    discardAndClose();
+    navigateUnguarded(navigation.goBack);
   }
 
   return (
@@ -50,7 +42,8 @@ export function FaqEntryFormScreen({
       subtitle="Medical questions always get a referral instead."
       form={form}
       submitLabel="Save"
-      onSubmit={saveAndClose}
+      onSubmit={saveEntry.mutateAsync}
+      savedMessage="Answer saved"
     >
       <TextField
         control={form.control}

@@ -9,7 +9,7 @@ import { useForm } from 'react-hook-form';
 import { ChoiceField } from '../../../components/forms/ChoiceFields';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
-import { useDiscardAndClose } from '../../../components/forms/UnsavedChangesGuard';
+import { navigateUnguarded } from '../../../components/forms/UnsavedChangesGuard';
 import { ConfirmedButton } from '../../../components/sheets/ConfirmedButton';
 import { useDeletePerk, useSavePerk } from '../../../hooks/staff/usePerks';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -27,23 +27,17 @@ export function PerkFormScreen({
   const { perk } = route.params;
   const savePerk = useSavePerk(perk?.id);
   const deletion = useDeletePerk();
-  const discardAndClose = useDiscardAndClose();
   const form = useForm({
     resolver: zodResolver(perkDetailsSchema),
     defaultValues: perk ?? NEW_PERK_VALUES,
   });
-
-  async function submitPerk(details: PerkDetails): Promise<void> {
-    await savePerk.mutateAsync(details);
-    navigation.goBack();
-  }
 
   return (
     <FormScreen
       title={perk ? 'Edit perk' : 'New perk'}
       form={form}
       submitLabel="Save perk"
-      onSubmit={submitPerk}
+      onSubmit={savePerk.mutateAsync}
     >
       <ChoiceField
         control={form.control}
@@ -66,7 +60,9 @@ export function PerkFormScreen({
             message: 'Clients will no longer see it in Rewards.',
             confirmLabel: 'Delete',
             onConfirm: () =>
-              deletion.mutateAsync(perk.id, { onSuccess: discardAndClose }),
+              deletion.mutateAsync(perk.id, {
+                onSuccess: () => navigateUnguarded(navigation.goBack),
+              }),
           }}
         />
       )}

@@ -3,7 +3,6 @@ import { formatCount } from '@featherline/contract/formatting/text';
 import type { StaffReview } from '@featherline/contract/reviews';
 import Star from 'lucide-react-native/icons/star';
 import { getPersonName } from '../../../../domain/appointments';
-import { Avatar } from '../../../components/common/Avatar';
 import { Badge } from '../../../components/common/Badge';
 import { Card, RowGroup } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -49,7 +48,7 @@ export function ReviewsScreen(): React.JSX.Element {
           {averages.map(({ staffId, staffName, reviewCount, averageStars }) => (
             <ListRow
               key={staffId}
-              leading={<Avatar name={staffName} />}
+
               title={staffName}
               subtitle={`${formatCount(reviewCount, 'review')} in 12 months`}
               trailing={<Badge icon={Star} label={averageStars.toFixed(1)} />}

@@ -8,7 +8,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { typedCoordinates } from '../../../../domain/typedInput';
-import { showToast } from '../../../components/common/ToastHost';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import {
   phoneInputProps,
@@ -16,15 +15,12 @@ import {
 } from '../../../components/forms/TextField';
 import { useUpdateStudio } from '../../../hooks/staff/useUpdateStudio';
 import { useStudio } from '../../../hooks/useStudio';
-import type { StackScreenProps } from '../../../navigation/routes';
 
 const formSchema = studioDetailsSchema
   .omit({ latitude: true, longitude: true })
   .extend({ phone: phoneSchema, coordinates: typedCoordinates });
 
-export function StudioFormScreen({
-  navigation,
-}: StackScreenProps<'StudioForm'>): React.JSX.Element {
+export function StudioFormScreen(): React.JSX.Element {
   const {
     name,
     address,
@@ -61,8 +57,6 @@ export function StudioFormScreen({
       longitude: null,
       ...coordinates,
     });
-    showToast('Studio details saved');
-    navigation.goBack();
   }
 
   return (
@@ -70,6 +64,7 @@ export function StudioFormScreen({
       title="Studio details"
       form={form}
       submitLabel="Save"
+      savedMessage="Studio details saved"
       onSubmit={submitDetails}
     >
       <TextField

@@ -4,6 +4,7 @@ import {
   SERVICE_TEXT_MAX_LENGTH,
 } from '@featherline/contract/services';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { labelsByBrowShape } from '../../../../domain/brows/labels';
 import { labelsByCategory } from '../../../../domain/services';
@@ -16,7 +17,7 @@ import {
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TextField } from '../../../components/forms/TextField';
-import { useDiscardAndClose } from '../../../components/forms/UnsavedChangesGuard';
+import { navigateUnguarded } from '../../../components/forms/UnsavedChangesGuard';
 import { ConfirmedButton } from '../../../components/sheets/ConfirmedButton';
 import {
   useRemoveService,
@@ -31,7 +32,7 @@ function DeleteServiceButton({
   service: Service;
 }): React.JSX.Element {
   const removal = useRemoveService();
-  const discardAndClose = useDiscardAndClose();
+  const navigation = useNavigation();
 
   async function deleteService(): Promise<void> {
     const { outcome } = await removal.mutateAsync(service.id);
@@ -40,14 +41,13 @@ function DeleteServiceButton({
         ? `${service.name} was deleted`
         : `${service.name} has visits, so it was hidden instead`,
     );
-    discardAndClose();
+    navigateUnguarded(navigation.goBack);
   }
 
   return (
     <ConfirmedButton
       label="Delete service"
       confirmation={{
-        title: `Delete ${service.name}?`,
         message:
           'Clients won’t be able to book it. If it has ever been booked, it’s hidden instead and those visits stay.',
         confirmLabel: 'Delete',
@@ -74,7 +74,6 @@ export function ServiceFormScreen({
     await saveService.mutateAsync(
       isBrowService ? details : { ...details, browStyleTags: [] },
     );
-    navigation.goBack();
   }
 
   return (

@@ -1,7 +1,4 @@
-import {
-  type CreateStaffMemberRequest,
-  createStaffMemberSchema,
-} from '@featherline/contract/staffMembers';
+import { createStaffMemberSchema } from '@featherline/contract/staffMembers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -26,20 +23,16 @@ export function NewStaffMemberScreen({
     defaultValues: { displayName: '', email: '', serviceIds: [] },
   });
 
-  async function submitMember(
-    request: CreateStaffMemberRequest,
-  ): Promise<void> {
-    const { id: staffId } = await createMember.mutateAsync(request);
-    navigation.replace('StaffMember', { staffId });
-  }
-
   return (
     <FormScreen
       title="New artist"
       subtitle="You’ll set their hours next."
       form={form}
       submitLabel="Add to team"
-      onSubmit={submitMember}
+      onSubmit={createMember.mutateAsync}
+      onSaved={({ id: staffId }) =>
+        navigation.replace('StaffMember', { staffId })
+      }
     >
       <TextField
         control={form.control}

@@ -1,6 +1,11 @@
+import {
+  formatCount,
+  joinDetails,
+} from '@featherline/contract/formatting/text';
 import type { StaffMember } from '@featherline/contract/staffMembers';
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { describeRole } from '../../../../domain/staffMembers';
 import { Button } from '../../../components/common/Button';
 import { Card, RowGroup } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
@@ -8,12 +13,10 @@ import { Section } from '../../../components/common/Section';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { Screen } from '../../../components/layout/Screen';
 import { AccessSection } from '../../../components/staff/team/AccessSection';
-import { RoleBadge } from '../../../components/staff/team/RoleBadge';
 import { TimeOffSection } from '../../../components/staff/team/TimeOffSection';
 import { WeeklyHoursList } from '../../../components/studio/WeeklyHoursList';
 import { useStaffMember } from '../../../hooks/staff/useStaffMembers';
 import { useCurrentUser } from '../../../hooks/useAccount';
-import { useServices } from '../../../hooks/useServices';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 function StaffMemberDetails({
@@ -23,16 +26,11 @@ function StaffMemberDetails({
 }): React.JSX.Element {
   const navigation = useNavigation();
   const { isAdmin } = useCurrentUser();
-  const { data: services = [] } = useServices();
-  const serviceNames = services
-    .filter(({ id }) => staffMember.serviceIds.includes(id))
-    .map(({ name }) => name);
 
   return (
     <Screen
       title={staffMember.displayName}
-      subtitle={staffMember.email ?? undefined}
-      titleAction={<RoleBadge staffMember={staffMember} />}
+      subtitle={joinDetails(describeRole(staffMember), staffMember.email)}
       isRefreshable
     >
       <Section
@@ -59,7 +57,7 @@ function StaffMemberDetails({
         <ListRow
           icon={Sparkles}
           title="Name and services"
-          subtitle={serviceNames.join(', ') || 'No services yet'}
+          subtitle={`Offers ${formatCount(staffMember.serviceIds.length, 'service')}`}
           onPress={() =>
             navigation.navigate('StaffMemberForm', { staffMember })
           }

@@ -4,21 +4,22 @@ import {
 } from '@featherline/contract/formatting/text';
 import type { StaffMember } from '@featherline/contract/staffMembers';
 import { useNavigation } from '@react-navigation/native';
+import { describeRole } from '../../../../domain/staffMembers';
 import { AddButton } from '../../../components/common/AddButton';
 import { Avatar } from '../../../components/common/Avatar';
 import { RowGroup } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { Screen } from '../../../components/layout/Screen';
-import { RoleBadge } from '../../../components/staff/team/RoleBadge';
 import { TimeOffSection } from '../../../components/staff/team/TimeOffSection';
 import { useStaffMembers } from '../../../hooks/staff/useStaffMembers';
 import { useCurrentUser } from '../../../hooks/useAccount';
 
-function describeStaffMember({ serviceIds, weeklyHours }: StaffMember): string {
-  const dayCount = new Set(weeklyHours.map(shift => shift.day)).size;
+function describeStaffMember(staffMember: StaffMember): string {
+  const dayCount = new Set(staffMember.weeklyHours.map(shift => shift.day))
+    .size;
   return joinDetails(
-    formatCount(serviceIds.length, 'service'),
+    describeRole(staffMember),
     dayCount === 0 ? 'No hours yet' : `${formatCount(dayCount, 'day')} a week`,
   );
 }
@@ -50,7 +51,7 @@ export function TeamScreen(): React.JSX.Element {
                   leading={<Avatar name={staffMember.displayName} />}
                   title={staffMember.displayName}
                   subtitle={describeStaffMember(staffMember)}
-                  trailing={<RoleBadge staffMember={staffMember} />}
+
                   onPress={() =>
                     navigation.navigate('StaffMember', {
                       staffId: staffMember.id,

@@ -3,6 +3,7 @@ import { getWeekday } from '@featherline/contract/time/localTime';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
+import { NotificationPermissionNotice } from '../../../components/account/NotificationPermissionNotice';
 import { StaffPicker } from '../../../components/booking/StaffPicker';
 import { AddButton } from '../../../components/common/AddButton';
 import { Row } from '../../../components/common/Flex';
@@ -63,7 +64,8 @@ export function TodayScreen(): React.JSX.Element {
         skeletonHeights={[66, 100, 100, 100]}
       >
         {schedule => <DayOverview schedule={schedule} onBook={startBooking} />}
-      </QueryBoundary>
+      </QueryBoundary>{' '}
+      <NotificationPermissionNotice />
     </Screen>
   );
 }
