@@ -56,7 +56,6 @@ async function pressControl(role, name) {
 export const pressButton = name => pressControl('button', name);
 export const selectOption = name => pressControl('radio', name);
 export const selectTab = name => pressControl('tab', name);
-export const toggleCheckbox = name => pressControl('checkbox', name);
 
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

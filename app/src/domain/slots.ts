@@ -8,7 +8,7 @@ const EVENING_START_HOUR = 17;
 
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
-export function getDayPeriod(instant: Instant, timeZone: string): DayPeriod {
+function getDayPeriod(instant: Instant, timeZone: string): DayPeriod {
   const hour = moment.tz(instant, timeZone).hour();
   if (hour < AFTERNOON_START_HOUR) {
     return 'Morning';

@@ -48,6 +48,7 @@ function DeleteServiceButton({
     <ConfirmedButton
       label="Delete service"
       confirmation={{
+        title: `Delete ${service.name}?`,
         message:
           'Clients won’t be able to book it. If it has ever been booked, it’s hidden instead and those visits stay.',
         confirmLabel: 'Delete',
@@ -58,7 +59,6 @@ function DeleteServiceButton({
 }
 
 export function ServiceFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'ServiceForm'>): React.JSX.Element {
   const { service } = route.params;
