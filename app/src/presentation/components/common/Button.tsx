@@ -27,7 +27,7 @@ const colorsByVariant: Record<
 > = {
   primary: { background: 'primary', content: 'onPrimary' },
   secondary: { background: 'primaryContainer', content: 'primary' },
-  inverse: { background: 'onPrimary', content: 'primary' },
+  inverse: { background: 'background', content: 'primary' },
   destructive: { background: 'errorContainer', content: 'error' },
   text: { content: 'primary' },
   destructiveText: { content: 'error' },

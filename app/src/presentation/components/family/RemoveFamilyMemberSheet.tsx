@@ -1,10 +1,13 @@
 import type { FamilyMember } from '@featherline/contract/familyMembers';
 import { useNavigation } from '@react-navigation/native';
-import { hasErrorCode } from '../../../data/ApiError';
+import { getErrorMessage, hasErrorCode } from '../../../data/ApiError';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useRemoveFamilyMember } from '../../hooks/useFamily';
 import { AppointmentCard } from '../appointments/AppointmentCard';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+import { Sheet } from '../sheets/Sheet';
 
 interface RemoveFamilyMemberSheetProps {
   familyMember: FamilyMember;
@@ -33,18 +36,27 @@ export function RemoveFamilyMemberSheet({
     navigation.navigate('Appointment', { appointmentId });
   }
 
+  if (!blockingIds) {
+    return (
+      <ConfirmationSheet
+        title={`Remove ${familyMember.firstName}?`}
+        message="You won’t be able to book for them any more. Their past visits stay in your history."
+        confirmLabel="Remove"
+        onConfirm={() =>
+          removal.mutateAsync(familyMember.id, { onSuccess: onRemoved })
+        }
+        onClose={onClose}
+      />
+    );
+  }
   return (
-    <ConfirmationSheet
-      title={`Remove ${familyMember.firstName}?`}
-      message="You won’t be able to book for them any more. Their past visits stay in your history."
-      confirmLabel="Remove"
-      onConfirm={() =>
-        removal.mutateAsync(familyMember.id, { onSuccess: onRemoved })
-      }
+    <Sheet
+      title={`${familyMember.firstName} can’t be removed yet`}
       onClose={onClose}
     >
+      <Notice tone="error" message={getErrorMessage(removal.error)} />
       {upcomingAppointments
-        .filter(({ id }) => blockingIds?.includes(id))
+        .filter(({ id }) => blockingIds.includes(id))
         .map(appointment => (
           <AppointmentCard
             key={appointment.id}
@@ -52,6 +64,7 @@ export function RemoveFamilyMemberSheet({
             onPress={() => openAppointment(appointment.id)}
           />
         ))}
-    </ConfirmationSheet>
+      <Button label="Close" variant="text" onPress={onClose} />
+    </Sheet>
   );
 }
