@@ -9,6 +9,7 @@ import { createDatabasePushGateway } from '../src/gateways/pushGateway';
 import { createServer } from '../src/http/createServer';
 import { tasks } from '../src/jobs/tasks';
 import { createLogger } from '../src/logger';
+import { FakeAssistant } from './FakeAssistant';
 import { FakeClock } from './FakeClock';
 import { FakeEmailSender } from './FakeEmailSender';
 import { parseStudioTime, STUDIO_TIME_ZONE } from './studioTime';
@@ -65,6 +66,7 @@ beforeEach(async () => {
   context.pushGateway = new FakePushGateway(
     createDatabasePushGateway(db, context.clock),
   );
+  context.assistant = new FakeAssistant();
   logLines.length = 0;
 
   await deleteAllRows();

@@ -29,6 +29,10 @@
       div:has(+ input[role='switch']) {
         background-color: white !important;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -8,8 +8,10 @@ import {
   registerSignOutRoute,
 } from '../features/auth/routes';
 import { registerBrowTryOnRoutes } from '../features/browTryOns/routes';
+import { registerChatRoutes } from '../features/chat/routes';
 import { registerStaffClientRoutes } from '../features/clients/routes';
 import { registerFamilyRoutes } from '../features/family/routes';
+import { registerStaffFaqRoutes } from '../features/faq/routes';
 import { registerHealthRoute } from '../features/health/routes';
 import { registerNotificationRoutes } from '../features/notifications/routes';
 import { registerPatchTestRoutes } from '../features/patchTests/routes';
@@ -40,16 +42,23 @@ import { registerWaitlistRoutes } from '../features/waitlist/routes';
 import { limitRequestRate } from './rateLimit';
 import type { Server } from './server';
 
-function registerPublicRoutes(server: Server, context: ServerContext): void {
+export function registerPublicRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerHealthRoute(server, context);
   registerSignInRoutes(server, context);
   registerStudioRoutes(server, context);
 }
 
-function registerClientRoutes(server: Server, context: ServerContext): void {
+export function registerClientRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerAppointmentRoutes(server, context);
   registerAccountRoutes(server, context);
   registerBrowTryOnRoutes(server, context);
+  registerChatRoutes(server, context);
   registerFamilyRoutes(server, context);
   registerNotificationRoutes(server, context);
   registerReviewRoutes(server, context);
@@ -61,11 +70,15 @@ function registerClientRoutes(server: Server, context: ServerContext): void {
   registerWaitlistRoutes(server, context);
 }
 
-function registerStaffRoutes(server: Server, context: ServerContext): void {
+export function registerStaffRoutes(
+  server: Server,
+  context: ServerContext,
+): void {
   registerStaffAppointmentRoutes(server, context);
   registerPatchTestRoutes(server, context);
   registerScheduleRoutes(server, context);
   registerStaffClientRoutes(server, context);
+  registerStaffFaqRoutes(server, context);
   registerStaffMemberRoutes(server, context);
   registerStaffReviewRoutes(server, context);
   registerStaffRewardsRoutes(server, context);

@@ -12,6 +12,8 @@ import { MergeClientScreen } from '../screens/staff/clients/MergeClientScreen';
 import { PatchTestFormScreen } from '../screens/staff/clients/PatchTestFormScreen';
 import { PointsChangeFormScreen } from '../screens/staff/clients/PointsChangeFormScreen';
 import { StaffNoteFormScreen } from '../screens/staff/clients/StaffNoteFormScreen';
+import { FaqEntriesScreen } from '../screens/staff/faq/FaqEntriesScreen';
+import { FaqEntryFormScreen } from '../screens/staff/faq/FaqEntryFormScreen';
 import { PerkFormScreen } from '../screens/staff/more/PerkFormScreen';
 import { PerksScreen } from '../screens/staff/more/PerksScreen';
 import { ReviewsScreen } from '../screens/staff/more/ReviewsScreen';
@@ -61,5 +63,7 @@ export const staffScreens = (
     <Stack.Screen name="Perks" component={PerksScreen} />
     <Stack.Screen name="PerkForm" component={PerkFormScreen} />
     <Stack.Screen name="Reviews" component={ReviewsScreen} />
+    <Stack.Screen name="FaqEntries" component={FaqEntriesScreen} />
+    <Stack.Screen name="FaqEntryForm" component={FaqEntryFormScreen} />
   </>
 );
