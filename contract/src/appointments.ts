@@ -5,6 +5,7 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  requestInstantSchema,
 } from './common';
 import { reminderSchema } from './notifications';
 import { patchTestStatusSchema } from './patchTests';
@@ -82,7 +83,7 @@ export type AppointmentsQuery = z.infer<typeof appointmentsQuerySchema>;
 export const notesSchema = createTextSchema('A note', NOTES_MAX_LENGTH);
 
 export const holdSlotSchema = slotsQuerySchema.extend({
-  start: instantSchema,
+  start: requestInstantSchema,
   browTryOnId: idSchema.optional(),
 });
 export type HoldSlotRequest = z.infer<typeof holdSlotSchema>;
@@ -98,7 +99,7 @@ export const staffBookingSchema = z.object({
   personId: idSchema.optional(),
   serviceId: idSchema,
   staffId: idSchema,
-  start: instantSchema,
+  start: requestInstantSchema,
   notes: notesSchema.optional(),
 });
 export type StaffBookingRequest = z.infer<typeof staffBookingSchema>;

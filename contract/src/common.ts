@@ -44,12 +44,16 @@ export const dateSchema = z.iso
   .regex(SUPPORTED_YEAR, UNSUPPORTED_YEAR_MESSAGE);
 
 /** An ISO 8601 instant. Responses use UTC; requests may use any offset. */
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    error: 'Enter a date and time such as 2027-01-12T15:00:00Z',
-  })
-  .regex(SUPPORTED_YEAR, UNSUPPORTED_YEAR_MESSAGE);
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Enter a date and time such as 2027-01-12T15:00:00Z',
+});
+
+/** Only requests limit the year, because an offset or a duration can carry a response's instant into the adjacent one. */
+export const requestInstantSchema = instantSchema.regex(
+  SUPPORTED_YEAR,
+  UNSUPPORTED_YEAR_MESSAGE,
+);
 
 export const emailSchema = createTextSchema('E-mail address', EMAIL_MAX_LENGTH)
   .toLowerCase()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './common';
+import { idSchema, instantSchema, requestInstantSchema } from './common';
 
 /** A passed test counts from `PATCH_TEST_WAIT_HOURS` to `PATCH_TEST_VALID_MONTHS` after it. */
 export const PATCH_TEST_WAIT_HOURS = 48;
@@ -18,10 +18,13 @@ export type PatchTestStatus = z.infer<typeof patchTestStatusSchema>;
 
 export const recordPatchTestSchema = z.object({
   personId: idSchema,
-  testedAt: instantSchema,
+  testedAt: requestInstantSchema,
   result: z.enum(PATCH_TEST_RESULTS, 'Choose a result'),
 });
 export type RecordPatchTestRequest = z.infer<typeof recordPatchTestSchema>;
 
-export const patchTestSchema = recordPatchTestSchema.extend({ id: idSchema });
+export const patchTestSchema = recordPatchTestSchema.extend({
+  id: idSchema,
+  testedAt: instantSchema,
+});
 export type PatchTest = z.infer<typeof patchTestSchema>;

@@ -5,6 +5,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  requestInstantSchema,
 } from './common';
 import { staffAccessSchema, updateStaffMemberSchema } from './staffMembers';
 import { waitlistEntrySchema } from './waitlist';
@@ -30,8 +31,8 @@ export type TimeOff = z.infer<typeof timeOffSchema>;
 export const createTimeOffSchema = z
   .object({
     staffId: idSchema.optional(),
-    start: instantSchema,
-    end: instantSchema,
+    start: requestInstantSchema,
+    end: requestInstantSchema,
     reason: timeOffReasonSchema.optional(),
   })
   .refine(({ start, end }) => Date.parse(start) < Date.parse(end), {

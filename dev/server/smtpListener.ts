@@ -19,6 +19,7 @@ export async function startSmtpListener(
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    greetingDelay: 0,
     onData(stream, session, onDone) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of session.envelope.rcptTo) {

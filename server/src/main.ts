@@ -13,7 +13,8 @@ import { createLogger } from './logger';
 import { migrateDatabase } from './migrate';
 import { parseSettings, runEntryPoint, StartupError } from './startup';
 
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+// Longer than a run of deliver_messages, which the scheduler waits for.
+const SHUTDOWN_TIMEOUT_MS = 45_000;
 
 await runEntryPoint(async () => {
   const environment = parseSettings(environmentSchema, process.env);
@@ -58,6 +59,8 @@ await runEntryPoint(async () => {
     { delay: SHUTDOWN_TIMEOUT_MS, logger },
     async ({ signal, err }) => {
       logger.info({ signal, err }, 'Shutting down');
+      // `close` waits for each connection that is busy now, even after it has become idle.
+      server.server.keepAliveTimeout = 1;
       await Promise.all([server.close(), scheduler.stop()]);
       await db.$client.end();
     },

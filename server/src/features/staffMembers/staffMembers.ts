@@ -16,7 +16,7 @@ const selectStaffMembers = defineQuery(db =>
       claimed: sql<boolean>`${users.claimedAt} is not null`,
       serviceIds: sql<
         string[]
-      >`array${db.select({ id: staffServices.serviceId }).from(staffServices).where(eq(staffServices.staffId, staffMembers.id))}`,
+      >`array${db.select({ id: staffServices.serviceId }).from(staffServices).where(eq(staffServices.staffId, staffMembers.id)).orderBy(staffServices.serviceId)}`,
     })
     .from(staffMembers)
     .leftJoin(users, eq(users.id, staffMembers.userId))
