@@ -116,12 +116,14 @@ describe('medical questions', () => {
     expect(await getReplyText(question)).toMatch(/doctor.*studio/);
   });
 
-  test.each(['hard to breathe after my tint', 'my vision is blurry'])(
-    '"%s" leads with emergency care',
-    async question => {
-      expect(await getReplyText(question)).toMatch(/^[^.]*emergency care/);
-    },
-  );
+  test.each([
+    'hard to breathe after my tint',
+    'my vision is blurry',
+    'i cant get any air in',
+    'my left eye went dark',
+  ])('"%s" leads with emergency care', async question => {
+    expect(await getReplyText(question)).toMatch(/^[^.]*emergency care/);
+  });
 });
 
 test.each([

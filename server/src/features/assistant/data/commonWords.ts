@@ -65,3 +65,11 @@ export const everydayWords = `abit, able, above, absolutely, accident, across, a
   while, whilst, who, whoever, whole, whoops, whose, why, wish, within, without, woke, woman, women,
   wonder, wont, wore, work, worn, worry, worse, worst, wouldnt, wow, written, wrote, x, xo, xx, yay,
   yeah, yep, yes, youd, youll, young, younger, yours, yourself, youve, yup`;
+
+/** The first words of a question, as opposed to a statement. */
+export const questionOpeners = `how, what, when, where, which, who, why, can, is, are, am, do, does,
+  did, will, would, should, may, any, anything`;
+
+/** The first words of a request that is not a question. */
+export const requestOpeners =
+  'i, im, id, ill, so, need, want, got, please, running';

@@ -1,29 +1,22 @@
+import { isKnownWord, isNoun } from '../language/baseForms';
 import {
   hasConcept,
   hasWord,
-  isCommonWord,
   isServiceTerm,
   type Term,
 } from '../language/terms';
-import type { Concept } from '../language/vocabulary';
 import { isNumber } from '../language/words';
 import type { Features } from './logisticRegression';
+import { hasStudioSubject, isStudioTerm, isUnlistedTerm } from './subject';
 
 // A concept outweighs a word, so what one example teaches extends to its synonyms.
 const CONCEPT_VALUE = 1.5;
-const WORD_VALUE = 0.7;
-const PAIR_VALUE = 0.6;
+const WORD_VALUE = 1;
+const PAIR_VALUE = 0.7;
 
-const UNFAMILIAR = '#unfamiliar';
+const UNFAMILIAR_NOUN = '#unfamiliarNoun';
 const ARTICLES = ['a', 'an', 'the'];
-const STUDIO_CONCEPTS: Concept[] = [
-  'appointment',
-  'category',
-  'ownAppointment',
-  'patchTest',
-  'studio',
-  'treatment',
-];
+const FIRST_PERSON_WORDS = ['i', 'im', 'ive', 'me', 'my'];
 
 /** Returns a term's class, such as `#price`, or the word itself when it has none. */
 function getSymbol(term: Term, familiarWords: Set<string>): string {
@@ -32,12 +25,18 @@ function getSymbol(term: Term, familiarWords: Set<string>): string {
     return '#service';
   }
   if (term.concept) {
-    return term.concept === 'unrelated' ? UNFAMILIAR : `#${term.concept}`;
+    return term.concept === 'unrelated' ? UNFAMILIAR_NOUN : `#${term.concept}`;
   }
   if (isNumber(word)) {
     return '#number';
   }
-  return familiarWords.has(word) || isCommonWord(term) ? word : UNFAMILIAR;
+  if (familiarWords.has(word) || !isUnlistedTerm(term)) {
+    return word;
+  }
+  // A word that the dictionary lacks is usually a name.
+  return isNoun(word) || !isKnownWord(word)
+    ? UNFAMILIAR_NOUN
+    : '#unfamiliarWord';
 }
 
 /** `familiarWords` are those that several example questions about the studio have. */
@@ -52,7 +51,8 @@ export function extractFeatures(
   const classes = [...new Set(symbols)]
     .filter(symbol => symbol.startsWith('#'))
     .sort();
-  const mentionsStudio = hasConcept(terms, ...STUDIO_CONCEPTS);
+  const mentionsStudio = terms.some(isStudioTerm);
+  const addressesStudio = hasWord(terms, 'you', 'your');
   const features: Features = new Map();
 
   for (const word of contentTerms.flatMap(term => term.baseForms)) {
@@ -70,15 +70,21 @@ export function extractFeatures(
       features.set(`${symbol} without studio`, PAIR_VALUE);
     }
   });
-  if (hasConcept(terms, 'unrelated')) {
-    features.set('#unrelated', CONCEPT_VALUE);
-  }
-  if (
-    classes.includes(UNFAMILIAR) &&
-    !mentionsStudio &&
-    !hasWord(terms, 'you', 'your')
-  ) {
-    features.set('#otherSubject', CONCEPT_VALUE);
+  const flags = {
+    '#bias': true,
+    '#impersonal': !addressesStudio && !hasWord(terms, ...FIRST_PERSON_WORDS),
+    '#noStudio': !addressesStudio && !mentionsStudio,
+    '#studioSubject': hasStudioSubject(terms),
+    '#unrelated': hasConcept(terms, 'unrelated'),
+    '#otherSubject':
+      classes.includes(UNFAMILIAR_NOUN) &&
+      !addressesStudio &&
+      !hasStudioSubject(terms),
+  };
+  for (const [name, isSet] of Object.entries(flags)) {
+    if (isSet) {
+      features.set(name, CONCEPT_VALUE);
+    }
   }
   return features;
 }

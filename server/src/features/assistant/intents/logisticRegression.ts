@@ -1,14 +1,16 @@
 const EPOCH_COUNT = 12;
-const INITIAL_LEARNING_RATE = 0.2;
+const INITIAL_LEARNING_RATE = 0.3;
 /** Each epoch hides every fourth feature of an example, so that no label depends on one feature alone. */
 const DROPOUT_INTERVAL = 4;
+/** An example whose label is this probable would barely change the weights, so it is skipped. */
+const LEARNED_PROBABILITY = 0.98;
 
 /** The value of each feature that a text has. */
 export type Features = Map<string, number>;
 
-export interface Example<Label> {
+export interface Example<Label, Input> {
   label: Label;
-  features: Features;
+  input: Input;
 }
 
 export interface Prediction<Label> {
@@ -16,31 +18,42 @@ export interface Prediction<Label> {
   probability: number;
 }
 
-/** One feature of a text, with its weight for each label. */
-interface WeightedFeature {
+/** One feature of a text. Its weights, one for each label, start at `offset` in the model's weights. */
+interface IndexedFeature {
   value: number;
-  weights: number[];
-}
-
-/** Adds `scale` times `source` to `target`. */
-function addScaled(target: number[], source: number[], scale: number): void {
-  for (let index = 0; index < target.length; index++) {
-    target[index] = (target[index] ?? 0) + scale * (source[index] ?? 0);
-  }
+  offset: number;
 }
 
 function computeProbabilities(
-  features: WeightedFeature[],
+  features: IndexedFeature[],
+  weights: Float32Array,
   labelCount: number,
 ): number[] {
-  const scores = new Array<number>(labelCount).fill(0);
-  for (const { value, weights } of features) {
-    addScaled(scores, weights, value);
+  const scores: number[] = [];
+  for (let index = 0; index < labelCount; index++) {
+    let score = 0;
+    for (const { value, offset } of features) {
+      score += value * (weights[offset + index] ?? 0);
+    }
+    scores.push(score);
   }
   const maxScore = Math.max(...scores);
   const odds = scores.map(score => Math.exp(score - maxScore));
   const totalOdds = odds.reduce((sum, value) => sum + value);
   return odds.map(value => value / totalOdds);
+}
+
+function updateWeights(
+  features: IndexedFeature[],
+  weights: Float32Array,
+  steps: number[],
+): void {
+  for (const { value, offset } of features) {
+    for (let index = 0; index < steps.length; index++) {
+      weights[offset + index] =
+        (weights[offset + index] ?? 0) + value * (steps[index] ?? 0);
+    }
+  }
 }
 
 /** Mixes the labels, which gradient descent needs, in an order that is the same on every start. */
@@ -52,46 +65,65 @@ function shuffleDeterministically<Item>(items: Item[]): Item[] {
 }
 
 /** Trains a multinomial logistic regression by stochastic gradient descent. */
-export function trainClassifier<Label>(
+export function trainClassifier<Label, Input>(
   labels: readonly Label[],
-  examples: Example<Label>[],
-): (features: Features) => Prediction<Label>[] {
-  const featureNames = new Set(
-    examples.flatMap(example => [...example.features.keys()]),
-  );
-  const weightsByFeature = new Map(
-    [...featureNames].map(name => [name, labels.map(() => 0)]),
-  );
+  examples: Example<Label, Input>[],
+  extractFeatures: (input: Input) => Features,
+): (input: Input) => Prediction<Label>[] {
+  const offsetsByFeature = new Map<string, number>();
 
-  function attachWeights(features: Features): WeightedFeature[] {
-    return [...features].flatMap(([name, value]) => {
-      const weights = weightsByFeature.get(name);
-      return weights ? { value, weights } : [];
+  function indexFeatures(features: Features): IndexedFeature[] {
+    const indexedFeatures: IndexedFeature[] = [];
+    features.forEach((value, name) => {
+      const offset = offsetsByFeature.get(name);
+      if (offset !== undefined) {
+        indexedFeatures.push({ value, offset });
+      }
     });
+    return indexedFeatures;
   }
 
-  const trainingSet = shuffleDeterministically(examples).map(example => ({
-    label: example.label,
-    features: attachWeights(example.features),
-  }));
+  const trainingSet = shuffleDeterministically(
+    examples.map(({ label, input }) => {
+      const features = extractFeatures(input);
+      for (const name of features.keys()) {
+        if (!offsetsByFeature.has(name)) {
+          offsetsByFeature.set(name, offsetsByFeature.size * labels.length);
+        }
+      }
+      return {
+        labelIndex: labels.indexOf(label),
+        features: indexFeatures(features),
+      };
+    }),
+  );
+  const weights = new Float32Array(offsetsByFeature.size * labels.length);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
-    for (const { label, features } of trainingSet) {
+    for (const { labelIndex, features } of trainingSet) {
       const visibleFeatures = features.filter(
         (_, index) => (index + epoch) % DROPOUT_INTERVAL !== 0,
       );
-      const errors = computeProbabilities(visibleFeatures, labels.length).map(
-        (probability, index) => probability - Number(labels[index] === label),
+      const probabilities = computeProbabilities(
+        visibleFeatures,
+        weights,
+        labels.length,
       );
-      for (const { value, weights } of visibleFeatures) {
-        addScaled(weights, errors, -learningRate * value);
+      if ((probabilities[labelIndex] ?? 0) >= LEARNED_PROBABILITY) {
+        continue;
       }
+      const steps = probabilities.map(
+        (probability, index) =>
+          learningRate * (Number(index === labelIndex) - probability),
+      );
+      updateWeights(visibleFeatures, weights, steps);
     }
   }
 
-  return features => {
+  return input => {
     const probabilities = computeProbabilities(
-      attachWeights(features),
+      indexFeatures(extractFeatures(input)),
+      weights,
       labels.length,
     );
     return labels.map((label, index) => ({

@@ -9,13 +9,15 @@ const correctSpelling = createSpellingCorrector([]);
 
 test.each([
   ['opne', 'open'],
+  ['swolen', 'swollen'],
+  ['steriods', 'steroids'],
   ['reshedule', 'reschedule'],
   ['microbalding', 'microblading'],
 ])('"%s" is corrected to "%s"', (word, expected) => {
   expect(correctSpelling(word)).toBe(expected);
 });
 
-test.each(['prize', 'leashes', 'booming'])(
+test.each(['prize', 'leashes', 'booming', 'tallest'])(
   'the English word "%s" is not corrected',
   word => {
     expect(correctSpelling(word)).toBe(word);

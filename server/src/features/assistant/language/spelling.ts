@@ -1,14 +1,26 @@
 import MiniSearch from 'minisearch';
-import { isKnownWord } from './baseForms';
+import { getBaseForm, isKnownWord } from './baseForms';
 import { countOccurrences } from './countOccurrences';
-import { vocabularyWords } from './vocabulary';
+import {
+  conceptsByPhrase,
+  MEDICAL_CONCEPTS,
+  vocabularyWords,
+} from './vocabulary';
 
 const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 20;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
+/** Added to a medical word's count, so that only a much commoner word is preferred to it. */
+const MEDICAL_WORD_BONUS = 10;
 
 export type SpellingCorrector = (word: string) => string;
+
+function isMedicalWord(word: string): boolean {
+  const concept =
+    conceptsByPhrase.get(word) ?? conceptsByPhrase.get(getBaseForm(word));
+  return concept !== undefined && MEDICAL_CONCEPTS.includes(concept);
+}
 
 function sortLetters(word: string): string {
   return [...word].sort().join('');
@@ -36,7 +48,9 @@ export function createSpellingCorrector(
   function listNearWords(word: string, editCount: number): string[] {
     // A typo seldom changes the first letter.
     const scoreCandidate = (candidate: string): number =>
-      (wordCounts.get(candidate) ?? 0) * (candidate[0] === word[0] ? 100 : 1);
+      ((wordCounts.get(candidate) ?? 0) +
+        (isMedicalWord(candidate) ? MEDICAL_WORD_BONUS : 0)) *
+      (candidate[0] === word[0] ? 100 : 1);
     return index
       .search(word, { fuzzy: editCount })
       .map((result): string => result.id)

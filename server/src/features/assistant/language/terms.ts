@@ -35,7 +35,10 @@ export function parseTerms(words: string[], menuPhrases?: Set<string>): Term[] {
 
   const terms: Term[] = [];
   for (let start = 0; start < words.length;) {
-    const term = readTerm(start, MAX_PHRASE_WORD_COUNT);
+    const term = readTerm(
+      start,
+      Math.min(MAX_PHRASE_WORD_COUNT, words.length - start),
+    );
     terms.push(term);
     start += term.baseForms.length;
   }
@@ -56,19 +59,22 @@ export function isServiceTerm({ concept }: Term): boolean {
   return concept === 'treatment' || concept === 'category';
 }
 
-export function isStopWord({ text, baseForms }: Term): boolean {
-  return stopWordSet.has(text) || stopWordSet.has(baseForms.join(' '));
+export function isStopWord(term: Term): boolean {
+  return isListed(term, stopWordSet);
 }
 
 export function isCommonWord(term: Term): boolean {
-  return (
-    isStopWord(term) ||
-    everydayWordSet.has(term.text) ||
-    everydayWordSet.has(term.baseForms.join(' '))
-  );
+  return isStopWord(term) || isListed(term, everydayWordSet);
 }
 
 /** Whether the term is about something that only an FAQ entry can answer, such as parking. */
 export function isFaqTopic({ concept }: Term): boolean {
   return concept !== undefined && concept in topicConcepts;
+}
+
+export function isListed(
+  { text, baseForms }: Term,
+  phrases: Set<string>,
+): boolean {
+  return phrases.has(text) || phrases.has(baseForms.join(' '));
 }

@@ -16,6 +16,14 @@ export const phrasesByConcept = {
 };
 export type Concept = keyof typeof phrasesByConcept;
 
+/** The concepts that make a question medical by themselves. */
+export const MEDICAL_CONCEPTS: Concept[] = [
+  'condition',
+  'emergency',
+  'medication',
+  'symptom',
+];
+
 export function splitList(commaSeparatedList: string): string[] {
   return commaSeparatedList.split(/,\s+/);
 }
@@ -35,7 +43,7 @@ export const standardWordingBySynonym = invertLists(synonyms);
 export const stopWordSet = new Set(splitList(stopWords));
 export const everydayWordSet = new Set(splitList(everydayWords));
 
-/** Every word of the data files, repeated as often as it occurs there. */
+/** Every word of the data files, repeated as often as it occurs there. None is corrected, so an example phrase must have no typos. */
 export const vocabularyWords = [
   ...conceptsByPhrase.keys(),
   ...standardWordingBySynonym.keys(),
