@@ -46,7 +46,7 @@ export const medicalConcepts = {
     burnin, flaky lid, flaky eyelid, dandruff, discolored, discoloration, hyperpigmentation,
     my eyelid, my lid, my eye feel, my eye is, eye is shut, wont stop running, keep running,
     tearing up, make water, pupil, iris, tear duct, eye socket, gland, lymph, nerve, vein,
-    whites of my, white of my, squint, blink, keel, swoon, giddy, wobbly, room is spinning,
+    whites of my, white of my, squint, blink, keel, swoon, giddy, room is spinning,
     head is spinning, the shakes, shiver, trembling, shaking, cold sweat, sweats, pounding,
     pulsing, pulse, sick to my stomach, nauseated, puke, diarrhea, cramp, nosebleed, no feeling,
     cant feel, lost feeling, came up in, come up in, came out in, come out in, brings me out,
@@ -62,7 +62,8 @@ export const medicalConcepts = {
     makes me ill, feel sick, felt sick, eye strain, double its size, twice as big, paralyzed,
     paralysis, hoarse, stuffy, drowsy, disoriented, turning green, turning yellow, gone green,
     gone yellow, pull my lash out, pull out my lash, top layer, a layer off, hair fall out,
-    hair is thinning, hair come out, lost my hair, lost all my`,
+    hair is thinning, hair come out, lost my hair, lost all my, feel wobbly, felt wobbly,
+    went wobbly`,
 
   condition: `allergy, allergic, allergen, hay fever, hayfever, sensitivity, intolerant, latex,
     ppd, cyanoacrylate, formaldehyde, sensitive to, pregnant, pregnancy, preggo, preggers, prego,
@@ -217,10 +218,10 @@ export const ambiguousMedicalWords = `chest, sight, blind, blur, blurry, swallow
   flashing lights, watering, watery, runny, raw, hive, burning, burned, burnt, burns, bumpy, lumpy,
   lump, crusty, gummy, streaming, bubbling, on fire, blew up, scrape, scratched, bleed, flare,
   twitch, discharge, smells bad, smell bad, smell funny, droop, drooping, blink, fluid, pulse,
-  iris, pupil, wobbly, shaking, shaky, spotty, stitches, keep running, wont stop running, hot and,
-  virus, laser, mole, nickel, latex, filler, operation, condition, health, toxic, poison, cancer,
-  tablet, tablets, capsule, pumping, transplant, clearance, bypass, liver, kidney, breast, oxygen,
-  gluten, pollen, shellfish, doc, doctor, hospital, depression, bacteria, mite, mono, due date,
+  iris, pupil, shaking, shaky, spotty, stitches, keep running, wont stop running, hot and, virus,
+  laser, mole, nickel, latex, filler, operation, condition, health, toxic, poison, cancer, tablet,
+  tablets, capsule, pumping, transplant, clearance, bypass, liver, kidney, breast, oxygen, gluten,
+  pollen, shellfish, doc, doctor, hospital, depression, bacteria, mite, mono, due date,
   for the baby, for my baby, turning yellow, turning green, gone yellow, gone green, misty, spine,
   appendix`;
 

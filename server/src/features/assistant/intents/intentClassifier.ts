@@ -11,6 +11,7 @@ import { isUnrelatedQuestion } from './subject';
 
 const MIN_PROBABILITY = 0.2;
 const MIN_TRAILING_REQUEST_PROBABILITY = 0.7;
+const MIN_FAMILIAR_WORD_COUNT = 3;
 
 export type IntentClassifier = (terms: Term[]) => Intent;
 
@@ -48,14 +49,16 @@ export function createIntentClassifier(): IntentClassifier {
     })),
   );
 
-  // A word of one example stays unfamiliar, which teaches how often each intent has a word never seen before.
+  // A rare word stays unfamiliar, which teaches how often each intent has a word never seen before.
   const wordCounts = countOccurrences(
     examples
       .filter(example => example.intent !== 'out_of_scope')
       .flatMap(example => example.terms.flatMap(term => term.baseForms)),
   );
   const familiarWords = new Set(
-    [...wordCounts].flatMap(([word, count]) => (count > 1 ? word : [])),
+    [...wordCounts].flatMap(([word, count]) =>
+      count >= MIN_FAMILIAR_WORD_COUNT ? word : [],
+    ),
   );
 
   const predictIntents = trainClassifier(

@@ -10,7 +10,7 @@ import { type Concept, splitList } from '../language/vocabulary';
 import { isNumber } from '../language/words';
 
 /** The `out_of_scope` probability above which a question is declined, by its apparent subject. */
-const DECLINE_THRESHOLDS = { studio: 0.8, none: 0.4, other: 0.15 };
+const DECLINE_THRESHOLDS = { studio: 0.8, none: 0.35, other: 0.08 };
 
 const STUDIO_CONCEPTS: (Concept | undefined)[] = [
   'appointment',
