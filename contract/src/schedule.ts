@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { appointmentSchema } from './appointments';
+import { browStyleSchema } from './browTryOns';
 import {
   createTextSchema,
   dateSchema,
@@ -72,8 +73,26 @@ const gapSchema = z.object({
 });
 export type Gap = z.infer<typeof gapSchema>;
 
+/** The fields of an appointment that a day's list shows. */
+const scheduledAppointmentSchema = appointmentSchema
+  .pick({
+    id: true,
+    personName: true,
+    serviceName: true,
+    priceCents: true,
+    staffId: true,
+    staffName: true,
+    start: true,
+    end: true,
+    status: true,
+    notes: true,
+    patchTestStatus: true,
+  })
+  .extend({ browTryOn: browStyleSchema.pick({ shapeId: true }).nullable() });
+export type ScheduledAppointment = z.infer<typeof scheduledAppointmentSchema>;
+
 export const dayScheduleSchema = z.object({
-  appointments: z.array(appointmentSchema),
+  appointments: z.array(scheduledAppointmentSchema),
   gaps: z.array(gapSchema),
   timeOff: z.array(timeOffSchema),
   waitlist: z.array(waitlistEntrySchema),

@@ -310,11 +310,12 @@ ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_service_id_servi
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "family_members_owner_index" ON "family_members" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "users_sort_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
+CREATE INDEX "users_sort_index" ON "users" USING btree ("search_text" collate "C","id");--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_chain_status_unique" ON "appointments" USING btree ("original_appointment_id","status") WHERE status in ('held', 'booked');--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_owner_hold_unique" ON "appointments" USING btree ("owner_id") WHERE status = 'held';--> statement-breakpoint
 CREATE INDEX "appointments_owner_index" ON "appointments" USING btree ("owner_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_staff_start_index" ON "appointments" USING btree ("staff_id","start_at");--> statement-breakpoint
 CREATE INDEX "appointments_start_index" ON "appointments" USING btree ("start_at");--> statement-breakpoint
 CREATE INDEX "appointments_booked_end_index" ON "appointments" USING btree ("end_at") WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX "appointments_conflict_index" ON "appointments" USING btree ("end_at") WHERE schedule_conflict;--> statement-breakpoint
@@ -329,8 +330,10 @@ CREATE INDEX "pushes_appointment_index" ON "pushes" USING btree ("appointment_id
 CREATE INDEX "queued_messages_recipient_index" ON "queued_messages" USING btree ("recipient_id","channel","sequence_number");--> statement-breakpoint
 CREATE INDEX "patch_tests_person_index" ON "patch_tests" USING btree ("person_id","tested_at");--> statement-breakpoint
 CREATE INDEX "patch_tests_owner_index" ON "patch_tests" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "patch_tests_family_member_index" ON "patch_tests" USING btree ("family_member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_notes_person_unique" ON "staff_notes" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "staff_notes_owner_index" ON "staff_notes" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "staff_notes_family_member_index" ON "staff_notes" USING btree ("family_member_id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_index" ON "points_entries" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "points_entries_appointment_index" ON "points_entries" USING btree ("appointment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "points_entries_award_unique" ON "points_entries" USING btree ("appointment_id","reason") WHERE reason in ('visit', 'review');--> statement-breakpoint

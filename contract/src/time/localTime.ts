@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { DAY_MS, MINUTE_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 // Dates are `YYYY-MM-DD` and times of day are `HH:mm`.
 // These functions read the zone's offsets directly: a moment object costs ten times as much.
@@ -17,8 +17,13 @@ function getZone(timeZone: string): moment.MomentZone {
   return zone;
 }
 
-function formatUtcDate(epochMs: number): string {
-  return new Date(epochMs).toISOString().slice(0, 10);
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatUtcDate(epochMs: number): string {
+  const date = new Date(epochMs);
+  return `${date.getUTCFullYear()}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): string {
@@ -37,7 +42,10 @@ export function getInstant(
   timeOfDay: string,
   timeZone: string,
 ): number {
-  const localTime = Date.parse(`${date}T${timeOfDay}Z`);
+  const localTime =
+    Date.parse(date) +
+    Number(timeOfDay.slice(0, 2)) * HOUR_MS +
+    Number(timeOfDay.slice(3)) * MINUTE_MS;
   return localTime + getZone(timeZone).parse(localTime) * MINUTE_MS;
 }
 

@@ -13,6 +13,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The default cost models a spinning disk, and makes joins scan whole tables.
+    options: '-c random_page_cost=1.1',
   });
 
   // An 'error' event without a listener ends the process. The pool replaces a broken connection.

@@ -1,9 +1,15 @@
 import { type Page, PAGE_SIZE } from '@featherline/contract/common';
-import { sql, type SQL } from 'drizzle-orm';
+import { type Placeholder, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-/** One row more than a page, which shows whether another page follows. */
-export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+/**
+ * One row more than a page, which shows whether another page follows. It is a SQL
+ * literal because PostgreSQL plans a query with a bound limit again on every run.
+ * Drizzle's `limit` accepts SQL, but its type omits that.
+ */
+export const PAGE_QUERY_LIMIT = sql.raw(
+  String(PAGE_SIZE + 1),
+) as unknown as Placeholder;
 
 /** Builds a page from a query limited to `PAGE_QUERY_LIMIT`. The cursor is the id of the last item. */
 export function buildPage<Item extends { id: string }>(
@@ -20,7 +26,7 @@ export function buildPage<Item extends { id: string }>(
 /** Matches the rows that sort after the row whose id is the placeholder `cursor`, or all rows without a cursor. */
 export function followsCursor(
   table: PgTable,
-  sortColumns: PgColumn[],
+  sortColumns: (PgColumn | SQL)[],
   order: 'ascending' | 'descending',
 ): SQL {
   const cursor = sql.placeholder('cursor');

@@ -38,7 +38,10 @@ export const users = pgTable(
     updatedAt: timestamp({ withTimezone: true }),
   },
   table => [
-    index('users_sort_index').on(table.searchText, table.id),
+    index('users_sort_index').on(
+      sql`${table.searchText} collate "C"`,
+      table.id,
+    ),
     index('users_search_index').using(
       'gin',
       table.searchText.op('gin_trgm_ops'),

@@ -107,6 +107,7 @@ export const appointments = pgTable(
       table.startAt,
       table.id,
     ),
+    index('appointments_staff_start_index').on(table.staffId, table.startAt),
     index('appointments_start_index').on(table.startAt),
     index('appointments_booked_end_index')
       .on(table.endAt)

@@ -35,6 +35,7 @@ export const staffNotes = pgTable(
   table => [
     uniqueIndex('staff_notes_person_unique').on(table.personId),
     index('staff_notes_owner_index').on(table.ownerId),
+    index('staff_notes_family_member_index').on(table.familyMemberId),
   ],
 );
 
@@ -55,5 +56,6 @@ export const patchTests = pgTable(
   table => [
     index('patch_tests_person_index').on(table.personId, table.testedAt),
     index('patch_tests_owner_index').on(table.ownerId),
+    index('patch_tests_family_member_index').on(table.familyMemberId),
   ],
 );

@@ -1,5 +1,5 @@
 import type { Appointment } from '@featherline/contract/appointments';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, type Placeholder, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineQuery, type Executor } from '../../db/connection';
 import { familyMembers, users } from '../../db/schema/accounts';
@@ -19,7 +19,7 @@ interface AppointmentQueryOptions {
   name: string;
   where: SQL | undefined;
   orderBy?: (PgColumn | SQL)[];
-  limit?: number;
+  limit?: Placeholder;
 }
 
 type AppointmentQuery = (

@@ -6,6 +6,7 @@ import {
   type Executor,
   type Transaction,
 } from '../../db/connection';
+import { createPlaceholders } from '../../db/expressions';
 import {
   type AppointmentRow,
   appointments,
@@ -51,10 +52,43 @@ export async function getOwnAppointmentRow(
   );
 }
 
-type NewAppointment = Omit<
+const NEW_APPOINTMENT_COLUMNS = [
+  'ownerId',
+  'familyMemberId',
+  'serviceId',
+  'serviceName',
+  'durationMin',
+  'priceCents',
+  'staffId',
+  'startAt',
+  'endAt',
+  'blockedUntil',
+  'status',
+  'holdExpiresAt',
+  'bookedAt',
+  'notes',
+  'browTryOnId',
+  'createdAt',
+] as const;
+
+type NewAppointment = Pick<
   typeof appointments.$inferInsert,
-  'id' | 'originalAppointmentId' | 'replacedAppointmentId'
+  (typeof NEW_APPOINTMENT_COLUMNS)[number]
 >;
+
+const insertAppointmentRow = defineQuery(db =>
+  db
+    .insert(appointments)
+    .values(
+      createPlaceholders(
+        'id',
+        'originalAppointmentId',
+        'replacedAppointmentId',
+        ...NEW_APPOINTMENT_COLUMNS,
+      ),
+    )
+    .prepare('insert_appointment'),
+);
 
 /** Inserts an appointment and returns its id. With `replaced`, it continues that chain of reschedules. */
 export async function insertAppointment(
@@ -63,16 +97,31 @@ export async function insertAppointment(
   replaced?: AppointmentRow,
 ): Promise<string> {
   const id = randomUUID();
-  await transaction.insert(appointments).values({
+  await insertAppointmentRow(transaction).execute({
+    holdExpiresAt: null,
+    bookedAt: null,
     ...values,
     id,
     originalAppointmentId: replaced?.originalAppointmentId ?? id,
     replacedAppointmentId: replaced?.id,
-    notes: values.notes ?? replaced?.notes,
+    notes: values.notes ?? replaced?.notes ?? '',
     browTryOnId: values.browTryOnId ?? replaced?.browTryOnId,
   });
   return id;
 }
+
+const updateToBooked = defineQuery(db =>
+  db
+    .update(appointments)
+    .set({
+      status: 'booked',
+      holdExpiresAt: null,
+      bookedAt: sql`${sql.placeholder('now')}`,
+      notes: sql`coalesce(${sql.placeholder('notes')}, ${appointments.notes})`,
+    })
+    .where(eq(appointments.id, sql.placeholder('holdId')))
+    .prepare('update_to_booked'),
+);
 
 export async function markHoldBooked(
   transaction: Transaction,
@@ -80,10 +129,7 @@ export async function markHoldBooked(
   notes: string | undefined,
   now: Date,
 ): Promise<void> {
-  await transaction
-    .update(appointments)
-    .set({ status: 'booked', holdExpiresAt: null, bookedAt: now, notes })
-    .where(eq(appointments.id, holdId));
+  await updateToBooked(transaction).execute({ holdId, notes, now });
 }
 
 interface Cancellation {
@@ -92,36 +138,56 @@ interface Cancellation {
   rescheduled: boolean;
 }
 
+const updateToCancelled = defineQuery(db =>
+  db
+    .update(appointments)
+    .set({
+      status: 'cancelled',
+      ...createPlaceholders(
+        'cancelledBy',
+        'cancelledAt',
+        'rescheduled',
+        'lateCancellation',
+      ),
+    })
+    .where(eq(appointments.id, sql.placeholder('appointmentId')))
+    .prepare('update_to_cancelled'),
+);
+
 export async function markCancelled(
   transaction: Transaction,
   appointment: AppointmentRow,
   cancellation: Cancellation,
 ): Promise<void> {
-  await transaction
-    .update(appointments)
-    .set({
-      ...cancellation,
-      status: 'cancelled',
-      lateCancellation:
-        cancellation.cancelledAt >
-        getFreeCancellationDeadline(appointment.startAt),
-    })
-    .where(eq(appointments.id, appointment.id));
+  await updateToCancelled(transaction).execute({
+    ...cancellation,
+    appointmentId: appointment.id,
+    lateCancellation:
+      cancellation.cancelledAt >
+      getFreeCancellationDeadline(appointment.startAt),
+  });
 }
 
-export async function deleteRescheduleHold(
-  transaction: Transaction,
-  appointment: AppointmentRow,
-): Promise<void> {
-  await transaction
+const deleteChainHold = defineQuery(db =>
+  db
     .delete(appointments)
     .where(
       and(
         isHeld,
         eq(
           appointments.originalAppointmentId,
-          appointment.originalAppointmentId,
+          sql.placeholder('originalAppointmentId'),
         ),
       ),
-    );
+    )
+    .prepare('delete_chain_hold'),
+);
+
+export async function deleteRescheduleHold(
+  transaction: Transaction,
+  appointment: AppointmentRow,
+): Promise<void> {
+  await deleteChainHold(transaction).execute({
+    originalAppointmentId: appointment.originalAppointmentId,
+  });
 }

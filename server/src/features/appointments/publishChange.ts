@@ -1,4 +1,5 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { getLocalDate } from '@featherline/contract/time/localTime';
 import type { Transaction } from '../../db/connection';
 import { requestTask } from '../../jobs/requestTask';
 import {
@@ -7,6 +8,7 @@ import {
 } from '../notifications/appointmentMessages';
 import { getStudioSettings } from '../studio/settings';
 import { endFulfilledWaitlistEntry } from '../waitlist/waitlist';
+import { hasWaitlist } from '../waitlist/waitlistQueries';
 import { getAppointment } from './appointmentDetails';
 
 /** Applies the effects of a booking, reschedule or cancellation on messages and the waitlist, and returns the appointment. */
@@ -34,7 +36,14 @@ export async function publishAppointmentChange(
   if (appointment.status === 'booked') {
     await endFulfilledWaitlistEntry(transaction, appointment, timeZone);
   }
-  if (appointment.status === 'cancelled' || change.replaced) {
+  const freedStart =
+    appointment.status === 'cancelled'
+      ? appointment.start
+      : change.replaced?.startAt;
+  if (
+    freedStart &&
+    (await hasWaitlist(transaction, getLocalDate(freedStart, timeZone)))
+  ) {
     await requestTask(transaction, 'alert_waitlist');
   }
   return appointment;

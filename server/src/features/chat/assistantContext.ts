@@ -1,10 +1,9 @@
 import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import { getInstant, getLocalDate } from '@featherline/contract/time/localTime';
-import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { defineQuery, type Executor } from '../../db/connection';
 import { chatMessages } from '../../db/schema/chat';
-import { staffMembers, timeOffPeriods } from '../../db/schema/studio';
 import { listAppointments } from '../appointments/listAppointments';
 import type {
   AssistantContext,
@@ -12,6 +11,9 @@ import type {
   Topic,
 } from '../assistant/assistant';
 import { getRewards } from '../rewards/rewards';
+import { listTimeOff } from '../schedule/timeOff';
+import { parseInterval } from '../slots/intervals';
+import { listActiveStaffHours } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
 import { getCatalog } from './catalog';
 
@@ -53,42 +55,16 @@ async function getPreviousTopic(
   return intent ? { intent, serviceIds } : undefined;
 }
 
-const selectStaffHours = defineQuery(db =>
-  db
-    .select({
-      weeklyHours: staffMembers.weeklyHours,
-      daysOff: staffMembers.daysOff,
-    })
-    .from(staffMembers)
-    .where(eq(staffMembers.active, true))
-    .prepare('select_chat_staff_hours'),
-);
-
-const selectClosures = defineQuery(db =>
-  db
-    .select()
-    .from(timeOffPeriods)
-    .where(
-      and(
-        isNull(timeOffPeriods.staffId),
-        gt(timeOffPeriods.endAt, sql.placeholder('from')),
-      ),
-    )
-    .orderBy(timeOffPeriods.startAt)
-    .prepare('select_chat_closures'),
-);
-
 async function getSchedule(db: Executor, from: Date): Promise<StudioSchedule> {
-  const [staffHours, closures] = await Promise.all([
-    selectStaffHours(db).execute(),
-    selectClosures(db).execute({ from }),
+  const [staffHours, timeOff] = await Promise.all([
+    listActiveStaffHours(db),
+    listTimeOff(db, from),
   ]);
   return {
     staffHours,
-    closures: closures.map(({ startAt, endAt }) => ({
-      start: startAt.getTime(),
-      end: endAt.getTime(),
-    })),
+    closures: timeOff
+      .filter(period => period.staffId === null)
+      .map(parseInterval),
   };
 }
 

@@ -67,3 +67,21 @@ test('pages the results by name', async () => {
     }),
   ).toMatchObject([{ firstName: 'Client60' }]);
 });
+
+test('names that start with the search come first, across pages', async () => {
+  await sendConcurrently(49, () => createClient({ firstName: 'Maria' }));
+  await createClient({ firstName: 'Amara' });
+  await createClient({ firstName: 'Tamar' });
+
+  const { items, nextCursor } = (
+    await admin.get('/staff/clients', { search: 'mar' })
+  ).json();
+
+  expect(items.at(-1).firstName).toBe('Amara');
+  expect(
+    await listItems(admin, '/staff/clients', {
+      search: 'mar',
+      cursor: nextCursor,
+    }),
+  ).toMatchObject([{ firstName: 'Tamar' }]);
+});

@@ -1,6 +1,6 @@
 import type { Client, ClientsQuery } from '@featherline/contract/clients';
-import type { Page } from '@featherline/contract/common';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { type Page, PAGE_SIZE } from '@featherline/contract/common';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/connection';
 import { buildPage, followsCursor, PAGE_QUERY_LIMIT } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
@@ -15,8 +15,8 @@ function splitSearchTerms(search: string): string[] {
     : search.split(/[\s,]+/).filter(Boolean);
 }
 
-function matchesTerm(term: string): SQL {
-  return sql`${users.searchText} like '%' || regexp_replace(fold_text(${term}), '[\\\\%_]', '\\\\\\&', 'g') || '%'`;
+function escapeLikePattern(term: string): SQL {
+  return sql`regexp_replace(fold_text(${term}), '[\\\\%_]', '\\\\\\&', 'g')`;
 }
 
 export const clientColumns = {
@@ -28,22 +28,49 @@ export const clientColumns = {
   claimed: sql<boolean>`${users.claimedAt} is not null`,
 };
 
-/** Lists the clients who match every term, by name. */
+// With the "C" collation, the sort index also serves a prefix search.
+const sortKey = sql`(${users.searchText} collate "C")`;
+
+/** Lists the clients who match every term, by name. Names that start with the first term come first. */
 export async function searchClients(
   db: Executor,
   { search, cursor }: ClientsQuery,
 ): Promise<Page<Client>> {
-  const rows = await db
-    .select(clientColumns)
-    .from(users)
-    .where(
-      and(
-        ...splitSearchTerms(search).map(matchesTerm),
-        followsCursor(users, [users.searchText, users.id], 'ascending'),
-      ),
-    )
-    .orderBy(users.searchText, users.id)
-    .limit(PAGE_QUERY_LIMIT)
-    .execute({ cursor });
-  return buildPage(rows);
+  const terms = splitSearchTerms(search);
+  const containsTerms = terms.map(
+    term =>
+      sql`${users.searchText} like '%' || ${escapeLikePattern(term)} || '%'`,
+  );
+  const startsWithTerm = sql`(${sortKey} like ${escapeLikePattern(terms[0] ?? '')} || '%')`;
+
+  function selectClients(...conditions: SQL[]): Promise<Client[]> {
+    return db
+      .select(clientColumns)
+      .from(users)
+      .where(
+        and(
+          ...conditions,
+          ...containsTerms,
+          followsCursor(
+            users,
+            [not(startsWithTerm), sortKey, users.id],
+            'ascending',
+          ),
+        ),
+      )
+      .orderBy(sortKey, users.id)
+      .limit(PAGE_QUERY_LIMIT)
+      .execute({ cursor });
+  }
+
+  // The second condition lets the index scan start at the cursor.
+  const prefixMatches = await selectClients(
+    startsWithTerm,
+    followsCursor(users, [sortKey, users.id], 'ascending'),
+  );
+  const otherMatches =
+    prefixMatches.length <= PAGE_SIZE
+      ? await selectClients(not(startsWithTerm))
+      : [];
+  return buildPage([...prefixMatches, ...otherMatches]);
 }

@@ -1,4 +1,5 @@
-import type { Transaction } from '../../db/connection';
+import { defineQuery, type Transaction } from '../../db/connection';
+import { createPlaceholders } from '../../db/expressions';
 import {
   type QueuedMessage,
   queuedMessages,
@@ -10,22 +11,36 @@ export type NewMessage = Pick<
   'channel' | 'recipientId' | 'clientId' | 'title' | 'body' | 'target'
 >;
 
+const insertMessage = defineQuery(db =>
+  db
+    .insert(queuedMessages)
+    .values(
+      createPlaceholders(
+        'channel',
+        'recipientId',
+        'clientId',
+        'title',
+        'body',
+        'target',
+        'createdAt',
+        'nextAttemptAt',
+      ),
+    )
+    .prepare('insert_queued_message'),
+);
+
 /** Queues messages in the caller's transaction, so they are sent exactly when its change commits. */
 export async function enqueueMessages(
   transaction: Transaction,
   messages: NewMessage[],
   now: Date,
 ): Promise<void> {
-  if (messages.length > 0) {
-    await transaction
-      .insert(queuedMessages)
-      .values(
-        messages.map(message => ({
-          ...message,
-          createdAt: now,
-          nextAttemptAt: now,
-        })),
-      );
-    await requestTask(transaction, 'deliver_messages');
+  for (const message of messages) {
+    await insertMessage(transaction).execute({
+      ...message,
+      createdAt: now,
+      nextAttemptAt: now,
+    });
   }
+  await requestTask(transaction, 'deliver_messages');
 }

@@ -1,45 +1,33 @@
-import type { Appointment } from '@featherline/contract/appointments';
 import type {
   DaySchedule,
   DayScheduleQuery,
   Gap,
+  ScheduledAppointment,
   TimeOff,
 } from '@featherline/contract/schedule';
-import type { StaffMember } from '@featherline/contract/staffMembers';
+import type { StaffProfile } from '@featherline/contract/staffMembers';
 import { MINUTE_MS } from '@featherline/contract/time/durations';
 import { getInstant } from '@featherline/contract/time/localTime';
-import { and, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { appointments } from '../../db/schema/appointments';
-import { staffMembers } from '../../db/schema/studio';
-import { defineAppointmentQuery } from '../appointments/appointmentDetails';
 import { BUFFER_MS, getShiftIntervals } from '../slots/availability';
 import {
+  formatInterval,
   type Interval,
   parseInterval,
   subtractIntervals,
 } from '../slots/intervals';
-import { listStaffMembers } from '../staffMembers/staffMembers';
+import { listActiveStaffHours } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
 import { listDayWaitlist } from '../waitlist/waitlistQueries';
+import { listDayAppointments } from './dayAppointments';
 import { filterTimeOff, listTimeOff } from './timeOff';
 
 const MIN_GAP_MS = 15 * MINUTE_MS;
 
-const queryDayAppointments = defineAppointmentQuery({
-  name: 'select_day_appointments',
-  where: and(
-    gte(appointments.startAt, sql.placeholder('dayStart')),
-    lt(appointments.startAt, sql.placeholder('dayEnd')),
-    inArray(appointments.status, ['booked', 'completed', 'no_show']),
-  ),
-  orderBy: [appointments.startAt, staffMembers.sequenceNumber],
-});
-
 function listGaps(
-  staffMember: StaffMember,
+  staffMember: StaffProfile,
   shifts: Interval[],
-  dayAppointments: Appointment[],
+  dayAppointments: ScheduledAppointment[],
   timeOff: TimeOff[],
 ): Gap[] {
   const busyIntervals = dayAppointments
@@ -57,16 +45,15 @@ function listGaps(
     ...filterTimeOff(timeOff, staffMember.id).map(parseInterval),
   ])
     .filter(({ start, end }) => end - start >= MIN_GAP_MS)
-    .map(({ start, end }) => ({
+    .map(gap => ({
       staffId: staffMember.id,
       staffName: staffMember.displayName,
-      start: new Date(start).toISOString(),
-      end: new Date(end).toISOString(),
+      ...formatInterval(gap),
     }));
 }
 
 function summarizeAppointments(
-  dayAppointments: Appointment[],
+  dayAppointments: ScheduledAppointment[],
 ): DaySchedule['summary'] {
   return {
     bookingCount: dayAppointments.length,
@@ -86,8 +73,8 @@ export async function getDaySchedule(
   const dayStart = new Date(getInstant(date, '00:00', timeZone));
   const dayEnd = new Date(getInstant(date, '24:00', timeZone));
   const [allAppointments, team, laterTimeOff, waitlist] = await Promise.all([
-    queryDayAppointments(db, { dayStart, dayEnd }),
-    listStaffMembers(db),
+    listDayAppointments(db, dayStart, dayEnd),
+    listActiveStaffHours(db),
     listTimeOff(db, dayStart),
     listDayWaitlist(db, date),
   ]);
@@ -106,10 +93,7 @@ export async function getDaySchedule(
       entry => !staffId || !entry.staffId || entry.staffId === staffId,
     ),
     gaps: team
-      .filter(
-        staffMember =>
-          staffMember.active && (!staffId || staffMember.id === staffId),
-      )
+      .filter(staffMember => !staffId || staffMember.id === staffId)
       .flatMap(staffMember =>
         listGaps(
           staffMember,

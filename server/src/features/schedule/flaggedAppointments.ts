@@ -1,11 +1,10 @@
 import type { Appointment } from '@featherline/contract/appointments';
-import { PAGE_SIZE } from '@featherline/contract/common';
 import type { FlaggedAppointments } from '@featherline/contract/schedule';
 import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Database, Executor } from '../../db/connection';
-import { getOnlyRow } from '../../db/rows';
+import { getOnlyRow, PAGE_QUERY_LIMIT } from '../../db/rows';
 import { appointments } from '../../db/schema/appointments';
 import {
   defineAppointmentQuery,
@@ -24,7 +23,7 @@ const queryOverdueAppointments = defineAppointmentQuery({
   name: 'select_overdue_appointments',
   where: and(isBooked, lte(appointments.endAt, sql.placeholder('endedBefore'))),
   orderBy: [appointments.endAt],
-  limit: PAGE_SIZE,
+  limit: PAGE_QUERY_LIMIT,
 });
 
 const queryFlaggedConflicts = defineAppointmentQuery({

@@ -10,7 +10,7 @@ import {
 import { filterOverlapping, type Interval, overlapsAny } from './intervals';
 
 // Every current UTC offset is a multiple of 15 minutes, so the epoch grid is the local grid.
-const GRID_MS = 15 * MINUTE_MS;
+export const GRID_MS = 15 * MINUTE_MS;
 export const BUFFER_MS = 10 * MINUTE_MS;
 const MINIMUM_NOTICE_MS = 2 * HOUR_MS;
 
@@ -23,7 +23,7 @@ export interface StaffSchedule extends WorkingHours {
   staffId: string;
   /** The staff member's time off and the studio's closures. */
   timeOff: Interval[];
-  /** Held and booked appointments, each with its buffer. */
+  /** Held, booked and completed appointments, each with its buffer. */
   busyIntervals: Interval[];
 }
 
@@ -117,10 +117,15 @@ export function listDayStarts(
   input: AvailabilityInput,
   date: string,
 ): number[] {
-  const freeStarts = input.staffSchedules.flatMap(schedule =>
-    listFreeStarts(input, schedule, date),
-  );
-  return [...new Set(freeStarts)].sort((first, second) => first - second);
+  const freeStarts: number[] = [];
+  for (const schedule of input.staffSchedules) {
+    freeStarts.push(
+      ...listFreeStarts(input, schedule, date).filter(
+        start => !freeStarts.includes(start),
+      ),
+    );
+  }
+  return freeStarts.sort((first, second) => first - second);
 }
 
 /** Lists the starts of each date of the booking window. */

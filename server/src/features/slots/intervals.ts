@@ -14,6 +14,16 @@ export function parseInterval({
   return { start: Date.parse(start), end: Date.parse(end) };
 }
 
+export function formatInterval({ start, end }: Interval): {
+  start: string;
+  end: string;
+} {
+  return {
+    start: new Date(start).toISOString(),
+    end: new Date(end).toISOString(),
+  };
+}
+
 export function overlapsAny(
   intervals: Interval[],
   start: number,

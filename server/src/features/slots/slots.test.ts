@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import {
   bookAppointment,
+  createCompletedAppointment,
   createHold,
   listSlotTimes,
 } from '../../../test/booking';
@@ -191,4 +192,14 @@ test('ignores the appointment that is being rescheduled', async () => {
       replacedAppointmentId: appointment.id,
     }),
   ).toContain('11:45');
+});
+
+test('a visit that was completed early still occupies its time', async () => {
+  await staff.patch(`/staff/services/${service.id}`, { durationMin: 240 });
+  await createCompletedAppointment(
+    { staff, staffMember, service, client: await createClient() },
+    '2027-01-04 08:00',
+  );
+
+  expect((await listSlotTimes(client, service, '2027-01-04'))[0]).toBe('12:15');
 });

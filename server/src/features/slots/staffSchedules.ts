@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineQuery, type Executor } from '../../db/connection';
 import { convertToEpochMs } from '../../db/expressions';
@@ -8,7 +8,7 @@ import {
   staffServices,
   timeOffPeriods,
 } from '../../db/schema/studio';
-import { isBooked, occupiesRange } from '../appointments/appointmentSql';
+import { isHeld, occupiesRange } from '../appointments/appointmentSql';
 import type { StaffSchedule } from './availability';
 import type { Interval } from './intervals';
 
@@ -73,7 +73,7 @@ const selectStaffSchedules = defineQuery(db => {
       and(
         eq(appointments.staffId, staffMembers.id),
         occupiesRange(from, until),
-        or(isBooked, isCurrentHoldOfOtherAccount),
+        or(not(isHeld), isCurrentHoldOfOtherAccount),
         sql`${appointments.id} is distinct from ${sql.placeholder('replacedAppointmentId')}`,
       ),
     );

@@ -7,6 +7,7 @@ import { defineQuery, type Executor } from '../../db/connection';
 import { users } from '../../db/schema/accounts';
 import { staffMembers, staffServices } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
+import type { WorkingHours } from '../slots/availability';
 
 const selectStaffMembers = defineQuery(db =>
   db
@@ -16,7 +17,7 @@ const selectStaffMembers = defineQuery(db =>
       claimed: sql<boolean>`${users.claimedAt} is not null`,
       serviceIds: sql<
         string[]
-      >`array${db.select({ id: staffServices.serviceId }).from(staffServices).where(eq(staffServices.staffId, staffMembers.id)).orderBy(staffServices.serviceId)}`,
+      >`to_json(array${db.select({ id: staffServices.serviceId }).from(staffServices).where(eq(staffServices.staffId, staffMembers.id)).orderBy(staffServices.serviceId)})`,
     })
     .from(staffMembers)
     .leftJoin(users, eq(users.id, staffMembers.userId))
@@ -49,4 +50,19 @@ export async function getStaffMember(
     ({ id }) => id === staffId,
   );
   return requireRecord(staffMember, 'artist');
+}
+
+const selectActiveStaff = defineQuery(db =>
+  db
+    .select()
+    .from(staffMembers)
+    .where(eq(staffMembers.active, true))
+    .orderBy(staffMembers.sequenceNumber)
+    .prepare('select_active_staff'),
+);
+
+export function listActiveStaffHours(
+  db: Executor,
+): Promise<(StaffProfile & WorkingHours)[]> {
+  return selectActiveStaff(db).execute();
 }

@@ -81,3 +81,19 @@ export async function getWaitlistEntry(
 ): Promise<WaitlistEntry> {
   return getOnlyRow(await queryEntryById(db, { entryId }));
 }
+
+const selectFirstEntryOfDay = defineQuery(db =>
+  db
+    .select({ id: waitlistEntries.id })
+    .from(waitlistEntries)
+    .where(eq(waitlistEntries.date, sql.placeholder('date')))
+    .limit(1)
+    .prepare('select_first_entry_of_day'),
+);
+
+export async function hasWaitlist(
+  db: Executor,
+  date: string,
+): Promise<boolean> {
+  return (await selectFirstEntryOfDay(db).execute({ date })).length > 0;
+}

@@ -15,7 +15,7 @@ const badgesByStatus: Record<AppointmentStatus, BadgeProps> = {
 export function StatusBadge({
   appointment,
 }: {
-  appointment: Appointment;
+  appointment: Pick<Appointment, 'status'>;
 }): React.JSX.Element {
   return <Badge {...badgesByStatus[appointment.status]} />;
 }

@@ -20,6 +20,7 @@ describe('a medical question is referred', () => {
     ['a child’s reaction', 'My son came up in marks from the henna'],
     ['a body part that is not normal', 'Her cheek has gone purple'],
     ['a complaint with no medical word', 'I have felt awful since my fill'],
+    ['an unknown symptom', 'My skin has gone shiny there, is that normal?'],
     ['a misspelled drug', 'how much is a wax, i take clopidogrell'],
     ['a drug known by its suffix', 'Baricitinib and brow tint?'],
     ['a condition known by its root', 'Hypoglycemic, how long is a full set?'],

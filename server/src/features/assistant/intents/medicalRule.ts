@@ -126,11 +126,17 @@ function isProbablyMedical(terms: Term[], probability: number): boolean {
     : probability >= MIN_PROBABILITY && !hasConcept(terms, 'unrelated');
 }
 
+/** "Is it normal?" beside a body part describes a symptom, in whatever words. */
+function asksWhetherNormal(terms: Term[]): boolean {
+  return hasWord(terms, 'normal', 'worry') && hasConcept(terms, 'bodyPart');
+}
+
 /** Prefers a needless referral to a missed one. `probability` is the classifier's for the medical intent. */
 export function isMedicalQuestion(terms: Term[], probability: number): boolean {
   return (
     hasMedicalWord(terms) ||
     reportsDiscomfort(terms) ||
+    asksWhetherNormal(terms) ||
     asksAboutUnknownRisk(terms) ||
     disclosesUnknownName(terms) ||
     isProbablyMedical(terms, probability)

@@ -1,5 +1,5 @@
-import type { Appointment } from '@featherline/contract/appointments';
 import { formatPrice } from '@featherline/contract/formatting/text';
+import type { ScheduledAppointment } from '@featherline/contract/schedule';
 import { useNavigation } from '@react-navigation/native';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { PropsWithChildren } from 'react';
@@ -19,7 +19,7 @@ import { Touchable } from '../../common/Touchable';
 import { PatchTestBadge } from './PatchTestBadge';
 
 interface BookingCardProps extends PropsWithChildren {
-  appointment: Appointment;
+  appointment: ScheduledAppointment;
   showsDate?: boolean;
 }
 

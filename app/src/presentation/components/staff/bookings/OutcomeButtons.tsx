@@ -1,4 +1,5 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import type { ScheduledAppointment } from '@featherline/contract/schedule';
 import { useAppointmentAction } from '../../../hooks/staff/useStaffAppointments';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Flex';
@@ -8,7 +9,7 @@ import { ConfirmedButton } from '../../sheets/ConfirmedButton';
 export function OutcomeButtons({
   appointment,
 }: {
-  appointment: Appointment;
+  appointment: ScheduledAppointment;
 }): React.JSX.Element {
   const action = useAppointmentAction(appointment.id);
   const buttonProps = {

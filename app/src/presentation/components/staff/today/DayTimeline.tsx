@@ -1,5 +1,8 @@
-import type { Appointment } from '@featherline/contract/appointments';
-import type { DaySchedule, Gap } from '@featherline/contract/schedule';
+import type {
+  DaySchedule,
+  Gap,
+  ScheduledAppointment,
+} from '@featherline/contract/schedule';
 import { formatZonedTimeRange } from '../../../../domain/zonedTime';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useStudio } from '../../../hooks/useStudio';
@@ -33,7 +36,7 @@ export function DayTimeline({
   schedule: DaySchedule;
 }): React.JSX.Element {
   const now = useServerTime();
-  const entries: (Appointment | Gap)[] = [
+  const entries: (ScheduledAppointment | Gap)[] = [
     ...schedule.appointments,
     ...schedule.gaps,
   ].sort(
