@@ -84,7 +84,6 @@ CREATE TABLE "appointments" (
 	"rescheduled" boolean DEFAULT false NOT NULL,
 	"reminder_sent_24h" boolean DEFAULT false NOT NULL,
 	"reminder_sent_2h" boolean DEFAULT false NOT NULL,
-	"schedule_conflict" boolean DEFAULT false NOT NULL,
 	"review_invite_dismissed" boolean DEFAULT false NOT NULL,
 	"rebooking_dismissed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
@@ -99,6 +98,10 @@ CREATE TABLE "brow_try_ons" (
 	"face_shape" text NOT NULL,
 	"recommended_service_id" uuid,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_conflicts" (
+	"appointment_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "chat_messages" (
@@ -286,6 +289,7 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_staff_id_staff_members_i
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_brow_try_on_id_brow_try_ons_id_fk" FOREIGN KEY ("brow_try_on_id") REFERENCES "public"."brow_try_ons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brow_try_ons" ADD CONSTRAINT "brow_try_ons_recommended_service_id_services_id_fk" FOREIGN KEY ("recommended_service_id") REFERENCES "public"."services"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_conflicts" ADD CONSTRAINT "schedule_conflicts_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_token_id_auth_tokens_id_fk" FOREIGN KEY ("token_id") REFERENCES "public"."auth_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_push_token_devices_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."devices"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -318,7 +322,6 @@ CREATE INDEX "appointments_owner_index" ON "appointments" USING btree ("owner_id
 CREATE INDEX "appointments_staff_start_index" ON "appointments" USING btree ("staff_id","start_at");--> statement-breakpoint
 CREATE INDEX "appointments_start_index" ON "appointments" USING btree ("start_at");--> statement-breakpoint
 CREATE INDEX "appointments_booked_end_index" ON "appointments" USING btree ("end_at") WHERE status = 'booked';--> statement-breakpoint
-CREATE INDEX "appointments_conflict_index" ON "appointments" USING btree ("end_at") WHERE schedule_conflict;--> statement-breakpoint
 CREATE INDEX "appointments_chain_index" ON "appointments" USING btree ("original_appointment_id");--> statement-breakpoint
 CREATE INDEX "appointments_service_index" ON "appointments" USING btree ("service_id");--> statement-breakpoint
 CREATE INDEX "appointments_family_member_index" ON "appointments" USING btree ("family_member_id") WHERE family_member_id is not null;--> statement-breakpoint

@@ -55,9 +55,11 @@ await runEntryPoint(async () => {
 
   const scheduler = await startScheduler(context);
 
-  closeWithGrace(
+  let isShuttingDown = false;
+  const shutdown = closeWithGrace(
     { delay: SHUTDOWN_TIMEOUT_MS, logger },
     async ({ signal, err }) => {
+      isShuttingDown = true;
       logger.info({ signal, err }, 'Shutting down');
       // `close` waits for each connection that is busy now, even after it has become idle.
       server.server.keepAliveTimeout = 1;
@@ -65,4 +67,10 @@ await runEntryPoint(async () => {
       await db.$client.end();
     },
   );
+  // The scheduler stops itself after a long database outage. Exiting lets the supervisor restart it.
+  scheduler.promise.then(() => {
+    if (!isShuttingDown) {
+      shutdown.close();
+    }
+  });
 });

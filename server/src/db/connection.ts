@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 60_000;
 
 /** Runs queries, either on the pool or inside a transaction. */
 export type Executor = NodePgDatabase;
@@ -13,6 +14,10 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, and so keep their prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // The default cost models a spinning disk, and makes joins scan whole tables.
     options: '-c random_page_cost=1.1',
   });

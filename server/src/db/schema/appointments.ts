@@ -89,8 +89,7 @@ export const appointments = pgTable(
     rescheduled: boolean().notNull().default(false),
     reminderSent24h: boolean('reminder_sent_24h').notNull().default(false),
     reminderSent2h: boolean('reminder_sent_2h').notNull().default(false),
-    /** Set when a schedule change affects the appointment, until staff decide to keep it. */
-    scheduleConflict: boolean().notNull().default(false),
+
     reviewInviteDismissed: boolean().notNull().default(false),
     rebookingDismissed: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -112,9 +111,7 @@ export const appointments = pgTable(
     index('appointments_booked_end_index')
       .on(table.endAt)
       .where(sql`status = 'booked'`),
-    index('appointments_conflict_index')
-      .on(table.endAt)
-      .where(sql`schedule_conflict`),
+
     index('appointments_chain_index').on(table.originalAppointmentId),
     index('appointments_service_index').on(table.serviceId),
     index('appointments_family_member_index')
@@ -127,3 +124,10 @@ export const appointments = pgTable(
 );
 
 export type AppointmentRow = typeof appointments.$inferSelect;
+
+/** The appointments that a schedule change affected, until staff decide to keep them. */
+export const scheduleConflicts = pgTable('schedule_conflicts', {
+  appointmentId: uuid()
+    .primaryKey()
+    .references(() => appointments.id, { onDelete: 'cascade' }),
+});

@@ -1,5 +1,6 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { defineQuery } from '../../db/connection';
 import { users } from '../../db/schema/accounts';
 import { appointments } from '../../db/schema/appointments';
 import { staffMembers } from '../../db/schema/studio';
@@ -10,6 +11,22 @@ import { deleteAccountHold } from '../appointments/holds';
 import { deleteMessagesAboutClient } from '../notifications/pushes';
 import { runScheduleTransaction } from '../slots/scheduleTransaction';
 
+const FORMER_STAFF_NAME = 'Former artist';
+
+const selectFutureAppointments = defineQuery(db =>
+  db
+    .select()
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.ownerId, sql.placeholder('userId')),
+        isBooked,
+        gt(appointments.startAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('select_future_appointments'),
+);
+
 /**
  * Erases an account. Foreign keys delete the records that belong to it, and
  * unlink its appointments and reviews, which the studio keeps.
@@ -19,12 +36,12 @@ export function deleteAccount(
   userId: string,
 ): Promise<void> {
   return runScheduleTransaction(context, async (transaction, now) => {
-    if (
-      (await transaction.$count(
-        staffMembers,
-        and(eq(staffMembers.userId, userId), staffMembers.active),
-      )) > 0
-    ) {
+    const [staffMember] = await transaction
+      .update(staffMembers)
+      .set({ displayName: FORMER_STAFF_NAME, isAdmin: false })
+      .where(eq(staffMembers.userId, userId))
+      .returning({ active: staffMembers.active });
+    if (staffMember?.active) {
       throw new ApiError(
         'staff_account_active',
         'A staff account can’t be deleted. Ask the studio’s owner to take you off the team first.',
@@ -33,19 +50,14 @@ export function deleteAccount(
     await deleteAccountHold(transaction, userId);
     await deleteMessagesAboutClient(transaction, userId);
 
-    const isOwnAppointment = eq(appointments.ownerId, userId);
-    const futureAppointments = await transaction
-      .select()
-      .from(appointments)
-      .where(and(isOwnAppointment, isBooked, gt(appointments.startAt, now)));
+    const futureAppointments = await selectFutureAppointments(
+      transaction,
+    ).execute({ userId, now });
     await transaction
       .update(appointments)
       .set({ notes: '' })
-      .where(and(isOwnAppointment, ne(appointments.notes, '')));
-    await transaction
-      .update(staffMembers)
-      .set({ displayName: 'Former artist', isAdmin: false })
-      .where(eq(staffMembers.userId, userId));
+      .where(and(eq(appointments.ownerId, userId), ne(appointments.notes, '')));
+
     await transaction.delete(users).where(eq(users.id, userId));
 
     // Cancelling last keeps the client's name out of the messages to the artists.

@@ -142,3 +142,17 @@ export function requireOwner(
     'visit',
   );
 }
+
+const queryAppointmentsByIds = defineAppointmentQuery({
+  name: 'select_appointments_by_ids',
+  where: sql`${appointments.id} = any(${sql.placeholder('appointmentIds')})`,
+  orderBy: [appointments.startAt],
+});
+
+/** Find a time range's ids first and then call this: PostgreSQL would plan these joins again for each range. */
+export function listAppointmentsByIds(
+  db: Executor,
+  appointmentIds: string[],
+): Promise<Appointment[]> {
+  return queryAppointmentsByIds(db, { appointmentIds });
+}

@@ -6,6 +6,8 @@ import {
 } from '@featherline/contract/time/durations';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { defineQuery } from '../../db/connection';
+import { createPlaceholders } from '../../db/expressions';
 import { verificationCodes } from '../../db/schema/accounts';
 import { ApiError } from '../../http/ApiError';
 import { countCodeRequest, refundCodeRequest } from './codeRequestLimits';
@@ -58,6 +60,20 @@ export function assertChannelAvailable(
   }
 }
 
+const upsertCode = defineQuery(db => {
+  const values = createPlaceholders(
+    'keyHash',
+    'codeHash',
+    'attemptCount',
+    'expiresAt',
+  );
+  return db
+    .insert(verificationCodes)
+    .values(values)
+    .onConflictDoUpdate({ target: verificationCodes.keyHash, set: values })
+    .prepare('upsert_code');
+});
+
 /** Sends a new code, which replaces the target's previous one. A failed send changes nothing. */
 export async function sendVerificationCode(
   context: ServerContext,
@@ -95,11 +111,22 @@ export async function sendVerificationCode(
       CODE_LIFETIME_MINUTES * MINUTE_MS,
     ),
   };
-  await db
-    .insert(verificationCodes)
-    .values({ keyHash, ...values })
-    .onConflictDoUpdate({ target: verificationCodes.keyHash, set: values });
+  await upsertCode(db).execute({ keyHash, ...values });
 }
+
+const countAttempt = defineQuery(db =>
+  db
+    .update(verificationCodes)
+    .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
+    .where(
+      and(
+        eq(verificationCodes.keyHash, sql.placeholder('keyHash')),
+        gt(verificationCodes.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .returning()
+    .prepare('count_code_attempt'),
+);
 
 /** Uses up the target's code, or counts a failed attempt and responds with 400. */
 export async function consumeVerificationCode(
@@ -108,17 +135,12 @@ export async function consumeVerificationCode(
   code: string,
 ): Promise<void> {
   const keyHash = hashTarget(config.authSecret, target);
-  const isCurrentCode = and(
-    eq(verificationCodes.keyHash, keyHash),
-    gt(verificationCodes.expiresAt, clock.getTime()),
-  );
 
   // The attempt is counted before the comparison, so concurrent attempts cannot exceed the limit.
-  const [attempt] = await db
-    .update(verificationCodes)
-    .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
-    .where(isCurrentCode)
-    .returning();
+  const [attempt] = await countAttempt(db).execute({
+    keyHash,
+    now: clock.getTime(),
+  });
   if (!attempt) {
     throw createExpiredCodeError();
   }
@@ -134,7 +156,10 @@ export async function consumeVerificationCode(
   const { rowCount } = await db
     .delete(verificationCodes)
     .where(
-      and(isCurrentCode, eq(verificationCodes.codeHash, attempt.codeHash)),
+      and(
+        eq(verificationCodes.keyHash, keyHash),
+        eq(verificationCodes.codeHash, attempt.codeHash),
+      ),
     );
   if (rowCount === 0) {
     throw createExpiredCodeError();

@@ -75,6 +75,21 @@ export async function acknowledgePushes(
     );
 }
 
+const deletePushesAboutClient = defineQuery(db =>
+  db
+    .delete(pushes)
+    .where(
+      inArray(
+        pushes.appointmentId,
+        db
+          .select({ id: appointments.id })
+          .from(appointments)
+          .where(eq(appointments.ownerId, sql.placeholder('clientId'))),
+      ),
+    )
+    .prepare('delete_pushes_about_client'),
+);
+
 /** Deletes every queued message and stored push about a client, those to staff included. */
 export async function deleteMessagesAboutClient(
   transaction: Transaction,
@@ -84,15 +99,5 @@ export async function deleteMessagesAboutClient(
   await transaction
     .delete(queuedMessages)
     .where(eq(queuedMessages.clientId, clientId));
-  await transaction
-    .delete(pushes)
-    .where(
-      inArray(
-        pushes.appointmentId,
-        transaction
-          .select({ id: appointments.id })
-          .from(appointments)
-          .where(eq(appointments.ownerId, clientId)),
-      ),
-    );
+  await deletePushesAboutClient(transaction).execute({ clientId });
 }

@@ -14,8 +14,18 @@ import { serializeReview } from './serializeReview';
 
 const AVERAGE_PERIOD_MS = 365 * DAY_MS;
 
-const selectReviews = defineQuery(db =>
-  db
+const newestFirst = [desc(reviews.createdAt), desc(reviews.id)];
+
+const selectReviews = defineQuery(db => {
+  const pageIds = db
+    .select({ id: reviews.id })
+    .from(reviews)
+    .where(
+      followsCursor(reviews, [reviews.createdAt, reviews.id], 'descending'),
+    )
+    .orderBy(...newestFirst)
+    .limit(PAGE_QUERY_LIMIT);
+  return db
     .select({
       review: reviews,
       serviceName: appointments.serviceName,
@@ -26,13 +36,10 @@ const selectReviews = defineQuery(db =>
     .innerJoin(appointments, eq(appointments.id, reviews.appointmentId))
     .innerJoin(staffMembers, eq(staffMembers.id, reviews.staffId))
     .leftJoin(users, eq(users.id, reviews.ownerId))
-    .where(
-      followsCursor(reviews, [reviews.createdAt, reviews.id], 'descending'),
-    )
-    .orderBy(desc(reviews.createdAt), desc(reviews.id))
-    .limit(PAGE_QUERY_LIMIT)
-    .prepare('select_reviews'),
-);
+    .where(sql`${reviews.id} = any(array${pageIds})`)
+    .orderBy(...newestFirst)
+    .prepare('select_reviews');
+});
 
 export async function listReviews(
   db: Executor,

@@ -1,14 +1,14 @@
 import type { Appointment } from '@featherline/contract/appointments';
 import type { ScheduleChange } from '@featherline/contract/schedule';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import {
   defineQuery,
   type Executor,
   type Transaction,
 } from '../../db/connection';
-import { appointments } from '../../db/schema/appointments';
-import { defineAppointmentQuery } from '../appointments/appointmentDetails';
+import { appointments, scheduleConflicts } from '../../db/schema/appointments';
+import { listAppointmentsByIds } from '../appointments/appointmentDetails';
 import {
   appointmentInterval,
   isUpcoming,
@@ -67,20 +67,15 @@ async function findAffectedIds(
     .map(booking => booking.id);
 }
 
-const queryAppointmentsByIds = defineAppointmentQuery({
-  name: 'select_appointments_by_ids',
-  where: sql`${appointments.id} = any(${sql.placeholder('appointmentIds')})`,
-  orderBy: [appointments.startAt],
-});
-
 /** Lists the upcoming appointments that `change` would affect, and changes nothing. */
 export async function previewScheduleChange(
   { db, clock }: ServerContext,
   change: ScheduleChange,
 ): Promise<Appointment[]> {
-  return queryAppointmentsByIds(db, {
-    appointmentIds: await findAffectedIds(db, change, clock.getTime()),
-  });
+  return listAppointmentsByIds(
+    db,
+    await findAffectedIds(db, change, clock.getTime()),
+  );
 }
 
 /** Flags the appointments that `change` affects. They stay booked. Call it before writing the change. */
@@ -92,8 +87,8 @@ export async function flagAffectedAppointments(
   const affectedIds = await findAffectedIds(transaction, change, now);
   if (affectedIds.length > 0) {
     await transaction
-      .update(appointments)
-      .set({ scheduleConflict: true })
-      .where(inArray(appointments.id, affectedIds));
+      .insert(scheduleConflicts)
+      .values(affectedIds.map(appointmentId => ({ appointmentId })))
+      .onConflictDoNothing();
   }
 }

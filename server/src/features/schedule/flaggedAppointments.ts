@@ -1,14 +1,15 @@
 import type { Appointment } from '@featherline/contract/appointments';
+import { PAGE_SIZE } from '@featherline/contract/common';
 import type { FlaggedAppointments } from '@featherline/contract/schedule';
 import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Database, Executor } from '../../db/connection';
-import { getOnlyRow, PAGE_QUERY_LIMIT } from '../../db/rows';
-import { appointments } from '../../db/schema/appointments';
+import { type Database, defineQuery, type Executor } from '../../db/connection';
+import { getOnlyRow } from '../../db/rows';
+import { appointments, scheduleConflicts } from '../../db/schema/appointments';
 import {
-  defineAppointmentQuery,
   getAppointment,
+  listAppointmentsByIds,
 } from '../appointments/appointmentDetails';
 import { isBooked, isUpcoming } from '../appointments/appointmentSql';
 import { overlapsAny, parseInterval } from '../slots/intervals';
@@ -19,29 +20,57 @@ import { filterTimeOff, listTimeOff } from './timeOff';
 
 const OVERDUE_AFTER_MS = 12 * HOUR_MS;
 
-const queryOverdueAppointments = defineAppointmentQuery({
-  name: 'select_overdue_appointments',
-  where: and(isBooked, lte(appointments.endAt, sql.placeholder('endedBefore'))),
-  orderBy: [appointments.endAt],
-  limit: PAGE_QUERY_LIMIT,
-});
+const selectOverdueIds = defineQuery(db =>
+  db
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(
+      and(isBooked, lte(appointments.endAt, sql.placeholder('endedBefore'))),
+    )
+    .orderBy(appointments.endAt)
+    .limit(PAGE_SIZE)
+    .prepare('select_overdue_ids'),
+);
 
-const queryFlaggedConflicts = defineAppointmentQuery({
-  name: 'select_flagged_conflicts',
-  where: and(appointments.scheduleConflict, isUpcoming(sql.placeholder('now'))),
-  orderBy: [appointments.startAt],
-});
+const selectConflictIds = defineQuery(db =>
+  db
+    .select({ id: appointments.id })
+    .from(scheduleConflicts)
+    .innerJoin(
+      appointments,
+      eq(appointments.id, scheduleConflicts.appointmentId),
+    )
+    .where(isUpcoming(sql.placeholder('now')))
+    .prepare('select_conflict_ids'),
+);
+
+async function listOverdueAppointments(
+  db: Executor,
+  now: Date,
+): Promise<Appointment[]> {
+  const rows = await selectOverdueIds(db).execute({
+    endedBefore: addMilliseconds(now, -OVERDUE_AFTER_MS),
+  });
+  return listAppointmentsByIds(
+    db,
+    rows.map(row => row.id),
+  );
+}
 
 /** Omits flagged appointments whose schedule change has since been undone. */
 async function listConflictingAppointments(
   db: Database,
   now: Date,
 ): Promise<Appointment[]> {
-  const flaggedAppointments = await queryFlaggedConflicts(db, { now });
-  if (flaggedAppointments.length === 0) {
+  const rows = await selectConflictIds(db).execute({ now });
+  if (rows.length === 0) {
     return [];
   }
-  const [{ timeZone }, team, timeOff] = await Promise.all([
+  const [flaggedAppointments, { timeZone }, team, timeOff] = await Promise.all([
+    listAppointmentsByIds(
+      db,
+      rows.map(row => row.id),
+    ),
     getStudioSettings(db),
     listStaffMembers(db),
     listTimeOff(db, now),
@@ -67,9 +96,7 @@ export async function listFlaggedAppointments({
 }: ServerContext): Promise<FlaggedAppointments> {
   const now = clock.getTime();
   const [overdue, conflicting] = await Promise.all([
-    queryOverdueAppointments(db, {
-      endedBefore: addMilliseconds(now, -OVERDUE_AFTER_MS),
-    }),
+    listOverdueAppointments(db, now),
     listConflictingAppointments(db, now),
   ]);
   return { overdue, conflicting };
@@ -81,8 +108,7 @@ export async function keepAppointment(
   appointmentId: string,
 ): Promise<Appointment> {
   await db
-    .update(appointments)
-    .set({ scheduleConflict: false })
-    .where(eq(appointments.id, appointmentId));
+    .delete(scheduleConflicts)
+    .where(eq(scheduleConflicts.appointmentId, appointmentId));
   return getAppointment(db, appointmentId);
 }

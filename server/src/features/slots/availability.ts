@@ -41,33 +41,50 @@ export interface DayAvailability {
   startTimes: number[];
 }
 
+/** Returns a function that gives anyone's shifts on `date`. It converts each time of day to an instant once. */
+function createShiftConverter(
+  date: string,
+  timeZone: string,
+): (workingHours: WorkingHours) => Interval[] {
+  const weekday = getWeekday(date);
+  const instantsByTime = new Map<string, number>();
+
+  function convertTime(timeOfDay: string): number {
+    const instant =
+      instantsByTime.get(timeOfDay) ?? getInstant(date, timeOfDay, timeZone);
+    instantsByTime.set(timeOfDay, instant);
+    return instant;
+  }
+
+  return ({ weeklyHours, daysOff }) =>
+    daysOff.includes(date)
+      ? []
+      : weeklyHours
+          .filter(shift => shift.day === weekday)
+          .map(shift => ({
+            start: convertTime(shift.start),
+            end: convertTime(shift.end),
+          }));
+}
+
 export function getShiftIntervals(
-  { weeklyHours, daysOff }: WorkingHours,
+  workingHours: WorkingHours,
   date: string,
   timeZone: string,
 ): Interval[] {
-  if (daysOff.includes(date)) {
-    return [];
-  }
-  const weekday = getWeekday(date);
-  return weeklyHours
-    .filter(shift => shift.day === weekday)
-    .map(shift => ({
-      start: getInstant(date, shift.start, timeZone),
-      end: getInstant(date, shift.end, timeZone),
-    }));
+  return createShiftConverter(date, timeZone)(workingHours);
 }
 
-/** Decides which starts are free for one staff member on one date, for listing and for writing. */
+/** Decides which starts are free in one staff member's shifts, for listing and for writing. */
 function listFreeStarts(
   input: AvailabilityInput,
   schedule: StaffSchedule,
-  date: string,
+  shifts: Interval[],
 ): number[] {
   const durationMs = input.durationMin * MINUTE_MS;
   const freeStarts: number[] = [];
 
-  for (const shift of getShiftIntervals(schedule, date, input.timeZone)) {
+  for (const shift of shifts) {
     const busyIntervals = filterOverlapping(
       schedule.busyIntervals,
       shift.start,
@@ -118,9 +135,10 @@ export function listDayStarts(
   date: string,
 ): number[] {
   const freeStarts: number[] = [];
+  const getShifts = createShiftConverter(date, input.timeZone);
   for (const schedule of input.staffSchedules) {
     freeStarts.push(
-      ...listFreeStarts(input, schedule, date).filter(
+      ...listFreeStarts(input, schedule, getShifts(schedule)).filter(
         start => !freeStarts.includes(start),
       ),
     );
@@ -163,7 +181,13 @@ export function findFreeStaffId(
     return undefined;
   }
   const [leastBooked] = input.staffSchedules
-    .filter(schedule => listFreeStarts(input, schedule, date).includes(start))
+    .filter(schedule =>
+      listFreeStarts(
+        input,
+        schedule,
+        getShiftIntervals(schedule, date, timeZone),
+      ).includes(start),
+    )
     .sort(
       (first, second) =>
         sumBookedTime(first, date, timeZone) -
