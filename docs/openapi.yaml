@@ -4091,7 +4091,86 @@ paths:
                   overdue:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Appointment"
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                        personName:
+                          type:
+                            - string
+                            - "null"
+                        serviceName:
+                          type: string
+                        priceCents:
+                          type: integer
+                          minimum: -9007199254740991
+                          maximum: 9007199254740991
+                        staffId:
+                          type: string
+                          format: uuid
+                          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                        staffName:
+                          type: string
+                        start:
+                          type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        end:
+                          type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        status:
+                          type: string
+                          enum:
+                            - held
+                            - booked
+                            - completed
+                            - cancelled
+                            - no_show
+                        notes:
+                          type: string
+                        patchTestStatus:
+                          type: string
+                          enum:
+                            - not_required
+                            - valid
+                            - required
+                            - reaction
+                        browTryOn:
+                          anyOf:
+                            - type: object
+                              properties:
+                                shapeId:
+                                  type: string
+                                  enum:
+                                    - soft_arch
+                                    - high_arch
+                                    - natural
+                                    - rounded
+                                    - straight
+                                    - angled
+                                    - s_curve
+                                    - lifted
+                              required:
+                                - shapeId
+                              additionalProperties: false
+                            - type: "null"
+                      required:
+                        - id
+                        - personName
+                        - serviceName
+                        - priceCents
+                        - staffId
+                        - staffName
+                        - start
+                        - end
+                        - status
+                        - notes
+                        - patchTestStatus
+                        - browTryOn
+                      additionalProperties: false
                   conflicting:
                     type: array
                     items:

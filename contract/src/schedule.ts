@@ -106,8 +106,8 @@ export type DaySchedule = z.infer<typeof dayScheduleSchema>;
 
 /** Booked appointments, on any day, that need a staff member's action. */
 export const flaggedAppointmentsSchema = z.object({
-  /** Ended over 12 hours ago, and not marked completed or a no-show. */
-  overdue: z.array(appointmentSchema),
+  /** The oldest page of those that ended over 12 hours ago. */
+  overdue: z.array(scheduledAppointmentSchema),
   /** Affected by a schedule change, and not yet reassigned, moved, cancelled or kept. */
   conflicting: z.array(appointmentSchema),
 });

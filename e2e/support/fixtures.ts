@@ -15,7 +15,7 @@ export const test = baseTest.extend({
     await backend.stop();
   },
 
-  /** Opens a new installation of the app, signed in when `account` is given. An uncaught error fails the test. */
+  /** Opens a new installation of the app, signed in when `account` is given. An uncaught or logged error fails the test. */
   openPhone: async ({ browser, backend }, provide) => {
     const browserContexts = [];
     const pageErrors = [];
@@ -32,6 +32,14 @@ export const test = baseTest.extend({
       browserContexts.push(browserContext);
       const page = await browserContext.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
+      page.on('console', message => {
+        if (
+          message.type() === 'error' &&
+          !message.text().startsWith('Failed to load resource')
+        ) {
+          pageErrors.push(message.text());
+        }
+      });
       await page.goto(`${origin}/app.html?apiPort=${backend.api.port}`);
       return new Phone(page);
     });

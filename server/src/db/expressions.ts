@@ -13,3 +13,11 @@ export function createPlaceholders<Name extends string>(
     columnNames.map(name => [name, sql`${sql.placeholder(name)}`]),
   ) as Record<Name, SQL>;
 }
+
+/** Matches the rows whose `column` equals the placeholder, or every row when the placeholder is null. */
+export function matchesOptional(
+  column: PgColumn,
+  placeholderName: string,
+): SQL {
+  return sql`${column} = coalesce(${sql.placeholder(placeholderName)}, ${column})`;
+}

@@ -19,7 +19,7 @@ import {
 import { listActiveStaffHours } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
 import { listDayWaitlist } from '../waitlist/waitlistQueries';
-import { listDayAppointments } from './dayAppointments';
+import { listDayAppointments } from './scheduledAppointments';
 import { filterTimeOff, listTimeOff } from './timeOff';
 
 const MIN_GAP_MS = 15 * MINUTE_MS;

@@ -1,6 +1,9 @@
 import type { Appointment } from '@featherline/contract/appointments';
 import { PAGE_SIZE } from '@featherline/contract/common';
-import type { FlaggedAppointments } from '@featherline/contract/schedule';
+import type {
+  FlaggedAppointments,
+  ScheduledAppointment,
+} from '@featherline/contract/schedule';
 import { addMilliseconds, HOUR_MS } from '@featherline/contract/time/durations';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -16,6 +19,7 @@ import { overlapsAny, parseInterval } from '../slots/intervals';
 import { listStaffMembers } from '../staffMembers/staffMembers';
 import { getStudioSettings } from '../studio/settings';
 import { hasConflict } from './conflictRules';
+import { listScheduledAppointments } from './scheduledAppointments';
 import { filterTimeOff, listTimeOff } from './timeOff';
 
 const OVERDUE_AFTER_MS = 12 * HOUR_MS;
@@ -47,11 +51,11 @@ const selectConflictIds = defineQuery(db =>
 async function listOverdueAppointments(
   db: Executor,
   now: Date,
-): Promise<Appointment[]> {
+): Promise<ScheduledAppointment[]> {
   const rows = await selectOverdueIds(db).execute({
     endedBefore: addMilliseconds(now, -OVERDUE_AFTER_MS),
   });
-  return listAppointmentsByIds(
+  return listScheduledAppointments(
     db,
     rows.map(row => row.id),
   );

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineQuery, type Executor } from '../../db/connection';
-import { convertToEpochMs } from '../../db/expressions';
+import { convertToEpochMs, matchesOptional } from '../../db/expressions';
 import { appointments } from '../../db/schema/appointments';
 import {
   staffMembers,
@@ -92,10 +92,7 @@ const selectStaffSchedules = defineQuery(db => {
       and(
         staffMembers.active,
         eq(staffServices.serviceId, sql.placeholder('serviceId')),
-        eq(
-          staffMembers.id,
-          sql`coalesce(${sql.placeholder('staffId')}, ${staffMembers.id})`,
-        ),
+        matchesOptional(staffMembers.id, 'staffId'),
       ),
     )
     .orderBy(staffMembers.sequenceNumber)

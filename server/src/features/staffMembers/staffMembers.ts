@@ -4,6 +4,7 @@ import type {
 } from '@featherline/contract/staffMembers';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { defineQuery, type Executor } from '../../db/connection';
+import { matchesOptional } from '../../db/expressions';
 import { users } from '../../db/schema/accounts';
 import { staffMembers, staffServices } from '../../db/schema/studio';
 import { requireRecord } from '../../http/ApiError';
@@ -21,12 +22,13 @@ const selectStaffMembers = defineQuery(db =>
     })
     .from(staffMembers)
     .leftJoin(users, eq(users.id, staffMembers.userId))
+    .where(matchesOptional(staffMembers.id, 'staffId'))
     .orderBy(staffMembers.sequenceNumber)
     .prepare('select_staff_members'),
 );
 
 export function listStaffMembers(db: Executor): Promise<StaffMember[]> {
-  return selectStaffMembers(db).execute();
+  return selectStaffMembers(db).execute({ staffId: null });
 }
 
 /** Lists the staff members whom a client can book for a service. */
@@ -46,9 +48,7 @@ export async function getStaffMember(
   db: Executor,
   staffId: string,
 ): Promise<StaffMember> {
-  const staffMember = (await listStaffMembers(db)).find(
-    ({ id }) => id === staffId,
-  );
+  const [staffMember] = await selectStaffMembers(db).execute({ staffId });
   return requireRecord(staffMember, 'artist');
 }
 

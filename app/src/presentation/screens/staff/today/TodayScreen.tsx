@@ -64,7 +64,7 @@ export function TodayScreen(): React.JSX.Element {
         skeletonHeights={[66, 100, 100, 100]}
       >
         {schedule => <DayOverview schedule={schedule} onBook={startBooking} />}
-      </QueryBoundary>{' '}
+      </QueryBoundary>
       <NotificationPermissionNotice />
     </Screen>
   );

@@ -24,7 +24,7 @@ const selectDayAppointmentIds = defineQuery(db =>
     .prepare('select_day_appointment_ids'),
 );
 
-const selectDayAppointments = defineQuery(db =>
+const selectScheduledAppointments = defineQuery(db =>
   db
     .select({
       id: appointments.id,
@@ -47,7 +47,7 @@ const selectDayAppointments = defineQuery(db =>
     .leftJoin(browTryOns, eq(browTryOns.id, appointments.browTryOnId))
     .where(sql`${appointments.id} = any(${sql.placeholder('appointmentIds')})`)
     .orderBy(appointments.startAt, staffMembers.sequenceNumber)
-    .prepare('select_day_appointments'),
+    .prepare('select_scheduled_appointments'),
 );
 
 export async function listDayAppointments(
@@ -59,8 +59,18 @@ export async function listDayAppointments(
     dayStart,
     dayEnd,
   });
-  const rows = await selectDayAppointments(db).execute({
-    appointmentIds: idRows.map(row => row.id),
+  return listScheduledAppointments(
+    db,
+    idRows.map(row => row.id),
+  );
+}
+
+export async function listScheduledAppointments(
+  db: Executor,
+  appointmentIds: string[],
+): Promise<ScheduledAppointment[]> {
+  const rows = await selectScheduledAppointments(db).execute({
+    appointmentIds,
   });
   return rows.map(row => ({ ...row, ...formatInterval(row) }));
 }
