@@ -48,15 +48,13 @@ export function createReview(
     if (!review) {
       throw new ApiError('review_exists', 'You’ve already rated this visit');
     }
-    await transaction
-      .insert(pointsEntries)
-      .values({
-        userId: ownerId,
-        appointmentId,
-        delta: REVIEW_POINTS,
-        reason: 'review',
-        createdAt: now,
-      });
+    await transaction.insert(pointsEntries).values({
+      userId: ownerId,
+      appointmentId,
+      delta: REVIEW_POINTS,
+      reason: 'review',
+      createdAt: now,
+    });
     return serializeReview(review);
   });
 }
