@@ -178,7 +178,7 @@ export const medicalConcepts = {
     feel tight, bother, poke, poking, stab, prick, feel funny, feel strange, feels hot, feel warm,
     feel off, feel heavy, spots on, little spots, red spots, marks, drops, tears, dryness, flushed,
     cracked, scaly, cant open, cant see, killing me, crust, raised, angry, stingy, smarting, fumes,
-    sand in, spreading, scratching, smarts, bubble, dots, liquid coming, water coming`,
+    sand in, spreading, scratching, smarts, bubble, liquid coming, water coming`,
   /** Each of these is medical only beside a body part. */
   abnormality: `purple, blue, green, shiny, hot, warm, dots, sticky, stuck together, drip,
     wrong with, not right, weird, funny, strange, odd, worse, bigger, become big, smell, stink,
