@@ -52,7 +52,7 @@ test('an answer that staff add reaches the client', async () => {
 
   await sendMessage('is there parking');
 
-  await phone.expectText('Behind the building.');
+  await phone.expectText('“Where can I park?” Behind the building.');
 });
 
 test('the thread is still there after a restart', async () => {

@@ -98,7 +98,7 @@ test('staff book a new phone client at a typed time', async ({
   await phone.pressButton('Book visit');
 
   await expect(
-    phone.getByRole('button', /6:20 PM – 7:20 PM Rosa/),
+    phone.getByRole('button', /6:20 PM – 7:20 PM \$60 Rosa/),
   ).toBeVisible();
 });
 
