@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 const MAX_BUNDLE_MEGABYTES = 6;
 const OUTPUT_DIRECTORY = path.resolve('dist');
@@ -16,10 +17,10 @@ function getMegabytes(filePath: string): number {
   return Math.round(statSync(filePath).size / 10_000) / 100;
 }
 
-function buildBundle(platform: string): void {
+/** Returns the path of the bundle. */
+function buildBundle(platform: string): string {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
 
   execFileSync(
     process.execPath,
@@ -35,6 +36,26 @@ function buildBundle(platform: string): void {
     ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
+
+  const { sources }: { sources: string[] } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  const devSource = sources.find(source => source.startsWith(DEV_DIRECTORY));
+  if (devSource) {
+    throw new Error(`The ${platform} bundle contains ${devSource}`);
+  }
+  const megabytes = getMegabytes(bundlePath);
+  if (megabytes > MAX_BUNDLE_MEGABYTES) {
+    throw new RangeError(
+      `The ${platform} bundle must be at most ${MAX_BUNDLE_MEGABYTES} MB, measured ${megabytes} MB`,
+    );
+  }
+  console.log(`${platform}: ${megabytes} MB of JavaScript`);
+  return bundlePath;
+}
+
+function compileBytecode(platform: string, bundlePath: string): void {
+  const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     require.resolve(
       `hermes-compiler/hermesc/${hermesCompilerByPlatform[process.platform]}`,
@@ -50,25 +71,19 @@ function buildBundle(platform: string): void {
     ],
     { stdio: 'inherit' },
   );
-
-  const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  );
-  const devSource = sources.find(source => source.startsWith(DEV_DIRECTORY));
-  if (devSource) {
-    throw new Error(`The ${platform} bundle contains ${devSource}`);
-  }
-  const megabytes = getMegabytes(bundlePath);
-  if (megabytes > MAX_BUNDLE_MEGABYTES) {
-    throw new RangeError(
-      `The ${platform} bundle must be at most ${MAX_BUNDLE_MEGABYTES} MB, measured ${megabytes} MB`,
-    );
-  }
   console.log(
-    `${platform}: ${megabytes} MB of JavaScript, ${getMegabytes(bytecodePath)} MB of Hermes bytecode`,
+    `${platform}: ${getMegabytes(bytecodePath)} MB of Hermes bytecode`,
   );
 }
 
+const { values: options } = parseArgs({
+  options: { 'skip-bytecode': { type: 'boolean' } },
+});
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-buildBundle('ios');
-buildBundle('android');
+for (const platform of ['ios', 'android']) {
+  const bundlePath = buildBundle(platform);
+  if (!options['skip-bytecode']) {
+    compileBytecode(platform, bundlePath);
+  }
+}
