@@ -89,7 +89,6 @@ export const holdSlotSchema = slotsQuerySchema.extend({
 export type HoldSlotRequest = z.infer<typeof holdSlotSchema>;
 
 export const confirmHoldSchema = z.object({ notes: notesSchema.optional() });
-export type ConfirmHoldRequest = z.infer<typeof confirmHoldSchema>;
 
 export const rescheduleSchema = confirmHoldSchema.extend({ holdId: idSchema });
 export type RescheduleRequest = z.infer<typeof rescheduleSchema>;

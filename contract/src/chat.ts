@@ -5,7 +5,6 @@ export const CHAT_MESSAGE_MAX_LENGTH = 500;
 export const MAX_CHAT_MESSAGES_PER_DAY = 30;
 
 export const CHAT_ROLES = ['user', 'assistant'] as const;
-export type ChatRole = (typeof CHAT_ROLES)[number];
 
 export const intentSchema = z.enum([
   'price',

@@ -81,7 +81,6 @@ export const createStaffMemberSchema = z.object({
 export type CreateStaffMemberRequest = z.infer<typeof createStaffMemberSchema>;
 
 export const updateStaffMemberSchema = createStaffMemberSchema.partial();
-export type UpdateStaffMemberRequest = z.infer<typeof updateStaffMemberSchema>;
 
 /** The fields that only an admin changes. */
 export const staffAccessSchema = staffMemberSchema
