@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
-import { screenTours } from './support/screenTours';
+import { screenFlows } from './support/screenFlows';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
@@ -8,7 +8,7 @@ test.use({ isDemoStudio: true });
 test.slow();
 
 for (const colorScheme of ['light', 'dark']) {
-  for (const { name, runTour, email } of screenTours) {
+  for (const { name, runFlow, email } of screenFlows) {
     test(`axe finds no violation on the ${name} screens in the ${colorScheme} theme`, async ({
       backend,
       openPhone,
@@ -18,7 +18,7 @@ for (const colorScheme of ['light', 'dark']) {
       });
       const findings = [];
 
-      await runTour(
+      await runFlow(
         phone,
         async screenName => {
           await phone.waitUntilLoaded();

@@ -23,7 +23,7 @@ export async function createFullAccount() {
   const { token, user } = await signInWithCode('zelda.quimby@example.com');
   const client = { ...user, ...createCaller(token) };
   const studio = { service, staffMember, staff, client };
-  const create = async (caller, url, body) =>
+  const postJson = async (caller, url, body) =>
     readSuccessBody(await caller.post(url, body));
 
   await client.patch('/me', {
@@ -34,24 +34,24 @@ export async function createFullAccount() {
     remindersOn: true,
   });
   const identifier = '+16465550199';
-  await create(client, '/me/identifier-change', { identifier });
-  await create(client, '/me/identifier-change/authorize', {
+  await postJson(client, '/me/identifier-change', { identifier });
+  await postJson(client, '/me/identifier-change/authorize', {
     identifier,
     code: readLatestCode(user.email),
   });
-  await create(client, '/me/identifier-change/confirm', {
+  await postJson(client, '/me/identifier-change/confirm', {
     identifier,
     code: readLatestCode(identifier),
   });
   await registerDevice(client);
   await registerDevice(staff);
 
-  const familyMember = await create(client, '/family-members', {
+  const familyMember = await postJson(client, '/family-members', {
     firstName: 'Xiomara',
     lastName: 'Quimby',
     relation: 'child',
   });
-  const browTryOn = await create(client, '/brow-try-ons', {
+  const browTryOn = await postJson(client, '/brow-try-ons', {
     shapeId: 'natural',
     thickness: 0.5,
     tone: 'taupe',
@@ -62,24 +62,24 @@ export async function createFullAccount() {
     '2027-01-03 10:00',
     { notes: 'Sensitive skin' },
   );
-  const review = await create(client, '/reviews', {
+  const review = await postJson(client, '/reviews', {
     appointmentId: completedAppointment.id,
     stars: 5,
     comment: 'Lovely',
   });
-  const waitlistEntry = await create(client, '/waitlist', {
+  const waitlistEntry = await postJson(client, '/waitlist', {
     serviceId: service.id,
     date: '2027-01-20',
   });
-  await create(client, '/chat', {
+  await postJson(client, '/chat', {
     text: 'This is Zelda, call me on 2125550147',
   });
-  await create(staff, `/staff/clients/${client.id}/points`, {
+  await postJson(staff, `/staff/clients/${client.id}/points`, {
     reason: 'redeem',
     delta: -10,
     note: 'Gel for Zelda',
   });
-  await create(staff, `/staff/clients/${client.id}/patch-tests`, {
+  await postJson(staff, `/staff/clients/${client.id}/patch-tests`, {
     personId: client.id,
     result: 'passed',
     testedAt: completedAppointment.start,

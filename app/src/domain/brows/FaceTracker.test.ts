@@ -1,10 +1,10 @@
 import { SeededRandom } from '../../../../dev/demo/SeededRandom';
 import { buildContours } from '../../../test/faces';
-import { placeBrows } from './browPlacement';
+import { computeBrowPlacements } from './browPlacement';
 import { FaceTracker } from './FaceTracker';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
-const RESTING_X = placeBrows(buildContours())[0].origin.x;
+const RESTING_X = computeBrowPlacements(buildContours())[0].origin.x;
 
 let tracker, timeMs;
 

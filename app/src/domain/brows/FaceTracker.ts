@@ -1,6 +1,6 @@
 import type { FaceShape } from '@featherline/contract/browTryOns';
 import type { DetectedFace } from './adapters';
-import { type Pair, placeBrows } from './browPlacement';
+import { type Pair, computeBrowPlacements } from './browPlacement';
 import {
   classifyFaceRatios,
   type FaceRatios,
@@ -32,7 +32,7 @@ export class FaceTracker {
       this.geometry = null;
     }
     if (face) {
-      const [left, right] = placeBrows(face.contours);
+      const [left, right] = computeBrowPlacements(face.contours);
       this.filters ??= [
         new PlacementFilter(left, timeMs),
         new PlacementFilter(right, timeMs),

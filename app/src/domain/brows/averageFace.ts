@@ -1,5 +1,5 @@
 import contours from './averageContours.json';
-import { placeBrows } from './browPlacement';
+import { computeBrowPlacements } from './browPlacement';
 import type { FaceContours } from './contours';
 import type { Point } from './geometry';
 import { buildOverlayGeometry } from './overlayGeometry';
@@ -11,5 +11,5 @@ export const averageContours: FaceContours = contours;
 export const AVERAGE_FACE_CENTER: Point = { x: 195, y: 230 };
 
 export const averageOverlayGeometry = buildOverlayGeometry(
-  placeBrows(averageContours),
+  computeBrowPlacements(averageContours),
 );

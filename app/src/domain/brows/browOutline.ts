@@ -1,5 +1,5 @@
 import type { BrowStyle } from '@featherline/contract/browTryOns';
-import { convertToViewPoint, placeBrows } from './browPlacement';
+import { convertToViewPoint, computeBrowPlacements } from './browPlacement';
 import { browShapesById } from './browShapes';
 import type { FaceContours } from './contours';
 import { getItem, type Point } from './geometry';
@@ -71,7 +71,7 @@ export function buildBrowOutlines(
   form: BrowForm,
 ): Point[][] {
   const outline = buildShapeOutline(form);
-  return placeBrows(contours).map(placement =>
+  return computeBrowPlacements(contours).map(placement =>
     outline.map(point => convertToViewPoint(placement, point)),
   );
 }

@@ -41,7 +41,7 @@ function getEyeCenter(eye: Point[]): Point {
   return interpolatePoints(getItem(eye, 0), getItem(eye, 8), 0.5);
 }
 
-function placeBrow(
+function computeBrowPlacement(
   contours: FaceContours,
   side: 'LEFT' | 'RIGHT',
   otherEye: Point[],
@@ -93,10 +93,12 @@ function placeBrow(
   };
 }
 
-export function placeBrows(contours: FaceContours): Pair<BrowPlacement> {
+export function computeBrowPlacements(
+  contours: FaceContours,
+): Pair<BrowPlacement> {
   return [
-    placeBrow(contours, 'LEFT', contours.RIGHT_EYE),
-    placeBrow(contours, 'RIGHT', contours.LEFT_EYE),
+    computeBrowPlacement(contours, 'LEFT', contours.RIGHT_EYE),
+    computeBrowPlacement(contours, 'RIGHT', contours.LEFT_EYE),
   ];
 }
 

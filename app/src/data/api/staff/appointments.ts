@@ -7,7 +7,7 @@ import { getJson, sendJson } from '../../apiClient';
 import { ApiError, hasErrorCode } from '../../ApiError';
 
 /** The server's message suits a client who lost a race. Staff type any time, so theirs names the overlap. */
-function explainOverlap(error: unknown): never {
+function rethrowWithOverlapMessage(error: unknown): never {
   throw hasErrorCode(error, 'slot_unavailable')
     ? new ApiError(
         error.code,
@@ -27,7 +27,7 @@ export function createStaffBooking(
   request: StaffBookingRequest,
 ): Promise<Appointment> {
   return sendJson<Appointment>('POST', '/staff/appointments', request).catch(
-    explainOverlap,
+    rethrowWithOverlapMessage,
   );
 }
 
@@ -39,7 +39,7 @@ export function moveAppointment(
     'POST',
     `/staff/appointments/${appointmentId}/reschedule`,
     request,
-  ).catch(explainOverlap);
+  ).catch(rethrowWithOverlapMessage);
 }
 
 export type AppointmentAction = 'complete' | 'no-show' | 'cancel' | 'keep';

@@ -38,7 +38,7 @@ export function IdentifierForm({
     resolver: zodResolver(schema),
     defaultValues: { identifier: '' },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(
     form,
     ({ identifier }) => onSubmit(identifier),
   );
@@ -50,10 +50,10 @@ export function IdentifierForm({
         control={form.control}
         name="identifier"
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FieldError message={errorMessage} />
-      <Button label="Send code" isLoading={isSubmitting} onPress={submit} />
+      <Button label="Send code" isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   ...screenProps
 }: FormScreenProps<Input, Output, Result>): React.JSX.Element {
   const navigation = useNavigation();
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(
     form,
     async values => {
       const result = await onSubmit(values);
@@ -54,7 +54,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
             label={submitLabel}
             isLoading={isSubmitting}
             requiresConnection
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

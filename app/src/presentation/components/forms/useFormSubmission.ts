@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError, getErrorMessage } from '../../../data/ApiError';
 
 interface FormSubmission {
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   isSubmitting: boolean;
   /** A failure that belongs to no field. */
   errorMessage: string | undefined;
@@ -30,7 +30,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     );
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSubmittingRef.current) {
       return;
     }
@@ -40,7 +40,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   }
 
   return {
-    submit,
+    submitForm,
     isSubmitting: form.formState.isSubmitting,
     errorMessage: form.formState.errors.root?.message,
   };

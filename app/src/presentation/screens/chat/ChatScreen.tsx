@@ -26,7 +26,7 @@ export function ChatScreen(): React.JSX.Element {
     form.setValue('text', `${text} ${form.getValues('text')}`.trimEnd());
   }
 
-  const { submit } = useFormSubmission(form, ({ text }) => {
+  const { submitForm } = useFormSubmission(form, ({ text }) => {
     form.setValue('text', '');
     return askAssistant.mutateAsync(text).catch(() => restoreText(text));
   });
@@ -50,7 +50,7 @@ export function ChatScreen(): React.JSX.Element {
           control={form.control}
           isSending={askAssistant.isPending}
           sendError={askAssistant.error}
-          onSend={submit}
+          onSend={submitForm}
         />
       </KeyboardAvoidingView>
     </ScreenFrame>

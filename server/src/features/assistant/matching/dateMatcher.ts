@@ -52,7 +52,7 @@ export function matchDates(terms: Term[], today: string): string[] {
   const text = terms
     .map(term => (term.text === 'sun' ? 'sunday' : term.text))
     .join(' ');
-  const mentions = (phrase: string): boolean =>
+  const containsPhrase = (phrase: string): boolean =>
     ` ${text}`.includes(` ${phrase}`);
 
   const dateSuffix = parseDateSuffix(text);
@@ -61,20 +61,25 @@ export function matchDates(terms: Term[], today: string): string[] {
   }
 
   // In "Friday in three weeks", the next Friday would be the wrong one.
-  if (mentions('weeks') || mentions('after next')) {
+  if (containsPhrase('weeks') || containsPhrase('after next')) {
     return [];
   }
   const nextMonday = getNextWeekday(addDays(today, 1), MONDAY);
 
   const dates = weekdayNames.flatMap((name, weekday) => {
     const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
-    const firstDate = mentions(`next ${name}`) ? addDays(today, 1) : today;
-    return mentions(name) || (isWeekend && mentions('weekend'))
-      ? getNextWeekday(mentions('next week') ? nextMonday : firstDate, weekday)
+    const firstDate = containsPhrase(`next ${name}`)
+      ? addDays(today, 1)
+      : today;
+    return containsPhrase(name) || (isWeekend && containsPhrase('weekend'))
+      ? getNextWeekday(
+          containsPhrase('next week') ? nextMonday : firstDate,
+          weekday,
+        )
       : [];
   });
-  if (mentions('tomorrow')) {
-    dates.push(addDays(today, mentions('day after tomorrow') ? 2 : 1));
+  if (containsPhrase('tomorrow')) {
+    dates.push(addDays(today, containsPhrase('day after tomorrow') ? 2 : 1));
   }
   if (todayPhrases.some(mentions)) {
     dates.push(today);

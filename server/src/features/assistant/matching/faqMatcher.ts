@@ -7,7 +7,7 @@ import {
   computeCoverage,
   listKeywords,
   listMainKeywords,
-  weighKeywords,
+  computeKeywordWeights,
   type WeightsByKeyword,
 } from './keywords';
 
@@ -51,7 +51,7 @@ export function createFaqMatcher(
     const terms = parseQuestion(entry.question);
     return {
       entry,
-      keywords: weighKeywords(terms),
+      keywords: computeKeywordWeights(terms),
       mainKeywords: listMainKeywords(terms),
       treatments: listConceptKeywords(terms, 'treatment'),
     };
@@ -68,7 +68,7 @@ export function createFaqMatcher(
   );
 
   return (terms, intent) => {
-    const keywords = weighKeywords(terms);
+    const keywords = computeKeywordWeights(terms);
     const namesTreatment = listConceptKeywords(terms, 'treatment').length > 0;
     const unrelatedKeywords = listConceptKeywords(terms, 'unrelated');
     // "Can dogs eat grapes?" is not "Are dogs allowed?", and "How much is a tint?" is not "How much is a tint for students?".

@@ -54,7 +54,7 @@ function getWeight(term: Term): number {
   return isFrequent ? FREQUENT_WORD_WEIGHT : WORD_WEIGHT;
 }
 
-export function weighKeywords(terms: Term[]): WeightsByKeyword {
+export function computeKeywordWeights(terms: Term[]): WeightsByKeyword {
   return new Map(
     terms.flatMap(term =>
       listKeywords(term).map(keyword => [keyword, getWeight(term)] as const),
@@ -64,7 +64,9 @@ export function weighKeywords(terms: Term[]): WeightsByKeyword {
 
 /** Lists what a question asks, apart from the service that it asks about: its heaviest other keywords. */
 export function listMainKeywords(terms: Term[]): string[] {
-  const weights = weighKeywords(terms.filter(term => !isServiceTerm(term)));
+  const weights = computeKeywordWeights(
+    terms.filter(term => !isServiceTerm(term)),
+  );
   const maxWeight = Math.max(...weights.values());
   return [...weights.keys()].filter(
     keyword => weights.get(keyword) === maxWeight,

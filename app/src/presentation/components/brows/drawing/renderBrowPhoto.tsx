@@ -1,7 +1,7 @@
 import type { BrowStyle } from '@featherline/contract/browTryOns';
 import { Image, Skia, type SkImage } from '@shopify/react-native-skia';
 import type { FacePhoto } from '../../../../domain/brows/adapters';
-import { placeBrows } from '../../../../domain/brows/browPlacement';
+import { computeBrowPlacements } from '../../../../domain/brows/browPlacement';
 import { buildOverlayGeometry } from '../../../../domain/brows/overlayGeometry';
 import { BrowPair } from './BrowPair';
 import { renderImage } from './renderImage';
@@ -17,7 +17,9 @@ export async function renderBrowPhoto(
     );
   }
   const size = { width: image.width(), height: image.height() };
-  const { browMatrices } = buildOverlayGeometry(placeBrows(contours));
+  const { browMatrices } = buildOverlayGeometry(
+    computeBrowPlacements(contours),
+  );
 
   return renderImage(
     <>
