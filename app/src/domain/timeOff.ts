@@ -1,4 +1,5 @@
 import { dateSchema } from '@featherline/contract/common';
+import { MAX_DAYS_OFF } from '@featherline/contract/staffMembers';
 import { addDays, getIsoInstant } from '@featherline/contract/time/localTime';
 import { z } from 'zod';
 
@@ -28,6 +29,17 @@ export function listDates({ firstDate, lastDate }: DateRange): string[] {
     dates.push(date);
   }
   return dates;
+}
+
+/** Over `MAX_DAYS_OFF`, removes the oldest past dates. Dates from `today` on always stay, and the server rejects too many. */
+export function addDaysOff(
+  daysOff: string[],
+  range: DateRange,
+  today: string,
+): string[] {
+  const dates = [...new Set([...daysOff, ...listDates(range)])].sort();
+  const excessCount = dates.length - MAX_DAYS_OFF;
+  return dates.filter((date, index) => index >= excessCount || date >= today);
 }
 
 export function groupConsecutiveDates(dates: string[]): DateRange[] {

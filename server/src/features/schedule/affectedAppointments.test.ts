@@ -1,3 +1,4 @@
+import { addDays } from '@featherline/contract/time/localTime';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { bookAsStaff, listSlotTimes } from '../../../test/booking';
 import {
@@ -158,4 +159,18 @@ describe('after a closure is saved', () => {
       await listSlotTimes(studio.client, studio.service, '2027-01-12'),
     ).toContain('14:00');
   });
+});
+
+test('a preview with too many days off names the limit', async () => {
+  const daysOff = Array.from({ length: 1001 }, (_, index) =>
+    addDays('2027-02-01', index),
+  );
+
+  const response = await staff.post('/staff/schedule/preview', {
+    type: 'staff_member',
+    staffId,
+    changes: { daysOff },
+  });
+
+  expect(response.json().message).toBe('Enter at most 1000 days off');
 });

@@ -1,12 +1,11 @@
 import type { ScheduleChange } from '@featherline/contract/schedule';
-import { MAX_DAYS_OFF } from '@featherline/contract/staffMembers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import {
+  addDaysOff,
   convertToPeriod,
   type DateRange,
   dateRangeFormSchema,
-  listDates,
 } from '../../../../domain/timeOff';
 import { DateField } from '../../../components/forms/DateField';
 import { ScheduleChangeForm } from '../../../components/staff/team/ScheduleChangeForm';
@@ -31,13 +30,10 @@ export function DaysOffFormScreen({
     if (!staffMember) {
       return { type: 'time_off', timeOff: convertToPeriod(range, timeZone) };
     }
-    const daysOff = [...new Set([...staffMember.daysOff, ...listDates(range)])]
-      .sort()
-      .slice(-MAX_DAYS_OFF);
     return {
       type: 'staff_member',
       staffId: staffMember.id,
-      changes: { daysOff },
+      changes: { daysOff: addDaysOff(staffMember.daysOff, range, today) },
     };
   }
 
