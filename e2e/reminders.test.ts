@@ -42,3 +42,20 @@ test('the studio’s cancellation shows a notification whose tap opens the visit
 
   await phone.expectText('The studio cancelled this visit.');
 });
+
+test('an open app shows a push without returning to the foreground', async () => {
+  await phone.restartWithFakeTimers();
+
+  await studio.owner.sendRequest(
+    'POST',
+    `/staff/appointments/${appointment.id}/cancel`,
+  );
+
+  await expect
+    .poll(async () => {
+      await phone.page.clock.fastForward('00:30');
+      await phone.waitUntilLoaded();
+      return listShownTitles();
+    })
+    .toEqual(['We’ve cancelled your visit']);
+});

@@ -132,3 +132,19 @@ test('staff merge a phone record into the client’s account and redeem its poin
 
   await phone.expectText('10 points');
 });
+
+test('Today shows a new booking while it stays open', async ({
+  backend,
+  openPhone,
+}) => {
+  const { owner } = await backend.openStudio();
+  const client = await backend.createClient('Eva');
+  const phone = await openPhone(owner);
+  await phone.restartWithFakeTimers();
+  await phone.expectText('Bookings');
+
+  await client.bookAppointment('Brow Shape', '2027-02-02 14:00');
+  await phone.page.clock.fastForward('00:15');
+
+  await phone.expectText('2:00 PM – 3:00 PM');
+});

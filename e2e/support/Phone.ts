@@ -98,6 +98,14 @@ export class Phone {
     );
   }
 
+  /** Restarts the app with timers that `page.clock.fastForward` advances. */
+  async restartWithFakeTimers() {
+    await this.waitUntilLoaded();
+    await this.page.clock.install();
+    await this.page.reload();
+    await this.waitUntilLoaded();
+  }
+
   /** Sends the event on which the app refetches, as when a phone returns to the foreground. */
   returnToForeground() {
     return this.page.evaluate(() =>

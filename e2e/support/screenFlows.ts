@@ -121,6 +121,29 @@ async function runTodayFlow(phone, inspectScreen) {
   });
 }
 
+async function runStaffBookingFlow(phone, inspectScreen) {
+  const openScreen = createScreenOpener(phone, inspectScreen);
+  await phone.pressButton('New booking');
+  await inspectScreen('staff-book-client');
+  await phone.pressButton('New client');
+  await phone.fillField('First name', 'Rosalind');
+  await phone.fillField('Phone number', '718-555-0147');
+  await phone.pressButton('Save client');
+  await phone.expectText('Account holder');
+  await inspectScreen('staff-book-person');
+  await openScreen('Add a family member', 'staff-book-family-member');
+  await phone.pressButton('Continue');
+  await inspectScreen('staff-book-service');
+  await phone.chooseService('Henna Brows');
+  await inspectScreen('staff-book-time');
+  await phone.fillField('Time', '9pm');
+  await phone.pressButton('Book visit');
+  await phone.selectTab('Clients');
+  await phone.fillField('Search clients', 'rosalind');
+  await phone.pressButton(/^Rosalind/);
+  await openScreen('Merge record', 'merge-client');
+}
+
 async function runStudioSetupFlow(phone, inspectScreen) {
   const openScreen = createScreenOpener(phone, inspectScreen);
   await phone.selectTab('Services');
@@ -172,6 +195,11 @@ export const screenFlows = [
   {
     name: 'day and client',
     runFlow: runTodayFlow,
+    email: testLogins.owner.email,
+  },
+  {
+    name: 'staff booking',
+    runFlow: runStaffBookingFlow,
     email: testLogins.owner.email,
   },
   {
