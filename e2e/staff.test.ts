@@ -148,3 +148,21 @@ test('Today shows a new booking while it stays open', async ({
 
   await phone.expectText('2:00 PM – 3:00 PM');
 });
+
+test('closing a staff booking with a typed time asks first', async ({
+  backend,
+  openPhone,
+}) => {
+  const { owner } = await backend.openStudio();
+  await backend.createClient('Eva');
+  const phone = await openPhone(owner);
+  await phone.pressButton('New booking');
+  await phone.pressButton(/^Eva Stone/);
+  await phone.pressButton('Continue');
+  await phone.chooseService('Brow Shape');
+  await phone.fillField('Time', '6:20pm');
+
+  await phone.pressButton('Close booking');
+
+  await phone.expectText('Discard your changes?');
+});

@@ -41,6 +41,7 @@ interface BookingTime {
 }
 
 interface BookingTimeFormProps extends ScreenTitleProps {
+  toolbar?: React.ReactNode;
   clientId: string;
   slotsQuery: Omit<SlotsQuery, 'staffId'>;
   /** `start` is a time of day as typed. */

@@ -2,6 +2,10 @@ import { joinDetails } from '@featherline/contract/formatting/text';
 import { getPersonName } from '../../../../domain/appointments';
 import { formatServiceTerms } from '../../../../domain/services';
 import { formatZonedDateTime } from '../../../../domain/zonedTime';
+import {
+  BOOKING_STEP_COUNT,
+  BookingToolbar,
+} from '../../../components/booking/BookingToolbar';
 import { showToast } from '../../../components/common/ToastHost';
 import { BookingTimeForm } from '../../../components/staff/bookings/BookingTimeForm';
 import { useCreateStaffBooking } from '../../../hooks/staff/useStaffAppointments';
@@ -26,6 +30,7 @@ export function StaffBookTimeScreen({
 
   return (
     <BookingTimeForm
+      toolbar={<BookingToolbar stepNumber={BOOKING_STEP_COUNT} />}
       title="Pick a time"
       subtitle={
         service && joinDetails(service.name, formatServiceTerms(service))
