@@ -81,7 +81,7 @@ export function matchDates(terms: Term[], today: string): string[] {
   if (containsPhrase('tomorrow')) {
     dates.push(addDays(today, containsPhrase('day after tomorrow') ? 2 : 1));
   }
-  if (todayPhrases.some(mentions)) {
+  if (todayPhrases.some(containsPhrase)) {
     dates.push(today);
   }
   return [...new Set(dates)].sort();
